@@ -1,0 +1,4 @@
+export * from './chart';
+export * from './forecast';
+export * from './match';
+export * from './sky';

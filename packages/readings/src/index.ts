@@ -1,0 +1,7 @@
+export * from './match';
+export * from './notices';
+export * from './outlook';
+export * from './placements';
+export * from './reader';
+export * from './subject';
+export * from './words';
