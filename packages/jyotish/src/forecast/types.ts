@@ -40,7 +40,10 @@ export type Fact =
   /** The Moon's house from the birth Moon. */
   | { kind: 'chandra'; planet: 'moon'; sign: Sign; house: House };
 
-/** A fact, what it does to one sphere, and the days on whose noon it holds. A positive weight helps; none is zero. */
+/**
+ * A fact, what it does to one sphere, and the days on whose noon it holds (for a gochara, the whole stay in the sign).
+ * A positive weight helps; none is zero.
+ */
 export type Finding = Fact & Span & { sphere: Sphere; weight: number };
 
 /**

@@ -1,0 +1,73 @@
+import type { Planet, Sphere } from '@astro/contract';
+import { houseFrom, saturnPhaseOf, type BirthChart } from '../chart';
+import { isGoodHouse } from './gochara';
+import { nakshatraCount } from './tara';
+import type { Fact } from './types';
+import { SPHERE_RULES, WEIGHTS } from './weights';
+
+const NEUTRAL_POINTS = 4;
+
+/** The share that an item gets from its place in a sphere's list; none if it is not there. */
+function shareOf<T>(item: T, list: readonly T[]): number {
+  return WEIGHTS.rank[list.indexOf(item)] ?? 0;
+}
+
+/** How well a planet is placed at birth, from about −2 to 1.3. */
+function conditionAtBirth(chart: BirthChart, planet: Planet): number {
+  const { dignity, combust, sign } = chart.planets[planet];
+  const house = chart.ascendant && houseFrom(chart.ascendant.sign, sign);
+  return (
+    WEIGHTS.dignity[dignity] +
+    (house ? (WEIGHTS.birthHouse[house] ?? 0) : 0) +
+    (combust ? WEIGHTS.combust : 0)
+  );
+}
+
+/** What a fact does in itself: positive when it helps. */
+export function strengthOf(fact: Fact, chart: BirthChart): number {
+  const { good, hard, presence } = WEIGHTS.planets[fact.planet];
+  const { moon } = chart.planets;
+  switch (fact.kind) {
+    case 'gochara':
+      if (isGoodHouse(fact.planet, fact.house)) return good;
+      if (fact.planet === 'saturn' && saturnPhaseOf(moon.sign, fact.sign)) return hard * WEIGHTS.saturnPhase;
+      return hard * (WEIGHTS.hardestHouses[fact.house] ?? 1);
+    case 'vedha':
+    case 'relief':
+      return WEIGHTS[fact.kind];
+    case 'occupation':
+      if (fact.points === null) return WEIGHTS.growingHouses.includes(fact.house) ? presence : -presence;
+      return (fact.points - NEUTRAL_POINTS) * WEIGHTS.occupationPoint * presence;
+    case 'aspect':
+      return (fact.points - NEUTRAL_POINTS) * WEIGHTS.aspectPoint * presence;
+    case 'period':
+      return (
+        WEIGHTS.periodLevel[fact.level] * WEIGHTS.periodTie[fact.tie] * conditionAtBirth(chart, fact.planet)
+      );
+    case 'tara': {
+      const value = WEIGHTS.tara[fact.tara];
+      const round = Math.floor((nakshatraCount(moon.nakshatra, fact.nakshatra) - 1) / 9);
+      return value > 0 ? value : value * (WEIGHTS.taraRound[round] ?? 1);
+    }
+    case 'chandra':
+      return WEIGHTS.chandra[fact.house] ?? 0;
+  }
+}
+
+/** How much of a fact's strength reaches a sphere: zero when it has no bearing on it. */
+export function bearingOn(sphere: Sphere, fact: Fact): number {
+  const rule = SPHERE_RULES[sphere];
+  switch (fact.kind) {
+    case 'gochara':
+    case 'vedha':
+    case 'relief':
+      return shareOf(fact.planet, rule.significators);
+    case 'occupation':
+    case 'aspect':
+    case 'period':
+      return fact.house ? shareOf(fact.house, rule.houses) : shareOf(fact.planet, rule.significators);
+    case 'tara':
+    case 'chandra':
+      return rule[fact.kind];
+  }
+}
