@@ -1,1 +1,2 @@
-export {};
+export * from './alert-hit';
+export * from './code-mail';
