@@ -30,5 +30,6 @@ export const grammar: Grammar = {
   sentenceGap: ' ',
   forms: {
     bare: NAMES.en.planets,
+    nth: (house) => house.replace(' house', ''),
   },
 };

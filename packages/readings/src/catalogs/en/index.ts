@@ -1,15 +1,34 @@
+import { actions } from './actions';
 import { answers } from './answers';
 import { findings } from './findings';
 import { grammar } from './grammar';
 import { match } from './match';
+import { minors } from './minors';
 import { notices } from './notices';
 import { outlook } from './outlook';
 import { periods } from './periods';
+import { questions } from './questions';
 import { spheres } from './spheres';
+import { taras } from './taras';
 import { transits } from './transits';
 import { yogas } from './yogas';
 
-export const en = { grammar, answers, findings, match, notices, outlook, periods, spheres, transits, yogas };
+export const en = {
+  actions,
+  answers,
+  findings,
+  grammar,
+  match,
+  minors,
+  notices,
+  outlook,
+  periods,
+  questions,
+  spheres,
+  taras,
+  transits,
+  yogas,
+};
 
 /** English sets the keys that every catalog must have. */
 export type Catalog = typeof en;

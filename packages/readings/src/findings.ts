@@ -1,0 +1,103 @@
+import { PLANETS, type Span, type Sphere } from '@astro/contract';
+import type { Finding } from '@astro/jyotish';
+import type { Catalog } from './catalogs';
+import type { Slots } from './slots';
+import type { LifeStage } from './subject';
+import type { Words } from './words';
+
+export type Tone = 'helps' | 'hinders';
+
+export function toneOf({ weight }: Finding): Tone {
+  return weight > 0 ? 'helps' : 'hinders';
+}
+
+/** Goes round the list as `turn` grows. The list must not be empty. */
+export function inTurn<T>(list: readonly T[], turn: number): T {
+  return list.at(turn % list.length)!;
+}
+
+type MinorWording = Catalog['minors'][keyof Catalog['minors']];
+
+/** What replaces a sphere's wording under 18. The spheres that suit every age have none. */
+export function minorWording(sphere: Sphere, stage: LifeStage, words: Words): MinorWording | undefined {
+  const bySphere: Partial<Record<Sphere, MinorWording>> = words.text.minors;
+  return stage === 'minor' ? bySphere[sphere] : undefined;
+}
+
+/** Says the sentence for one day or for several, whichever the span is. */
+export function saySpan(
+  sentences: { day: string; span: string },
+  { from, to }: Span,
+  words: Words,
+  slots: Slots = {},
+): string {
+  return from === to
+    ? words.say(sentences.day, { ...slots, date: from })
+    : words.say(sentences.span, { ...slots, fromDate: from, toDate: to });
+}
+
+/** The astrology of a finding and whether it helps, without its dates. */
+export function causeOf(finding: Finding, words: Words): string {
+  const { say, text } = words;
+  const { findings } = text;
+  const { planet } = finding;
+  const tone = toneOf(finding);
+  switch (finding.kind) {
+    case 'tara':
+      return say(findings.tara[finding.tara], { nakshatra: finding.nakshatra });
+    case 'vedha':
+    case 'relief':
+      return say(findings[finding.kind], { planet, sign: finding.sign, otherPlanet: finding.by });
+    case 'period':
+      return words.paragraph(
+        say(findings.period[finding.level][tone], { planet }),
+        say(findings.tie[finding.tie], finding.house ? { house: finding.house } : {}),
+      );
+    default: {
+      const { kind, sign, house } = finding;
+      // The Moon's own gochara is its chandrabala.
+      const isChandra = kind === 'chandra' || (kind === 'gochara' && planet === 'moon');
+      return say(isChandra ? findings.chandra[house] : findings[kind][tone], { planet, sign, house });
+    }
+  }
+}
+
+/** Says that a finding of yesterday holds no longer. */
+export function endOf(finding: Finding, { say, text }: Words): string {
+  const { ended } = text.findings;
+  const { planet } = finding;
+  const tone = toneOf(finding);
+  switch (finding.kind) {
+    case 'tara':
+      return say(ended.tara[tone], { nakshatra: finding.nakshatra });
+    case 'vedha':
+    case 'relief':
+      return say(ended[finding.kind], { planet, otherPlanet: finding.by });
+    case 'period':
+      return say(ended.period[tone], { planet });
+    default:
+      return say(ended.transit[tone], { planet, sign: finding.sign });
+  }
+}
+
+/** One line of evidence: the astrology, whether it helps, and its dates. */
+export function describeFinding(finding: Finding, words: Words): string {
+  const { findings } = words.text;
+  const points = 'points' in finding ? finding.points : null;
+  const text = words.paragraph(
+    causeOf(finding, words),
+    points !== null && words.say(findings.points, { points }),
+  );
+  return saySpan(findings.dated, finding, words, { text });
+}
+
+/** What a finding means for its sphere in daily life. */
+export function plainReason(finding: Finding, stage: LifeStage, words: Words): string {
+  const { sphere, planet } = finding;
+  const tone = toneOf(finding);
+  const tara = finding.kind === 'tara' ? finding.tara : null;
+  const forMinor = minorWording(sphere, stage, words);
+  // Taras of one tone are two apart, so halving them gives each its own sentence.
+  if (forMinor) return inTurn(forMinor.reasons[tone], tara ? Math.floor(tara / 2) : PLANETS.indexOf(planet));
+  return tara ? words.text.taras[sphere][tara] : words.text.spheres[sphere][tone][planet];
+}
