@@ -1,5 +1,6 @@
 import type { Instant, Nakshatra, Planet, Sign } from '@astro/contract';
 import type { Interval, Sky } from '../sky/types';
+import type { YOGA_KEYS } from './yogas/keys';
 
 export interface Birth {
   /** With an unknown time, 12:00 on the birthplace's clock. */
@@ -26,7 +27,7 @@ export interface Ashtakavarga {
   sarva: number[];
 }
 
-export type YogaKey = string;
+export type YogaKey = (typeof YOGA_KEYS)[number];
 
 export interface Yoga {
   key: YogaKey;
