@@ -5,3 +5,4 @@ export * from './placements';
 export * from './reader';
 export * from './subject';
 export * from './words';
+export * from './yogas';
