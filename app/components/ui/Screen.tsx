@@ -1,0 +1,85 @@
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, size, space } from '@/theme';
+import { NightSky } from './NightSky';
+import { PullToRefresh } from './PullToRefresh';
+
+/** Set inside the tabs, whose bar already keeps clear of the home bar and whose header shows the account. */
+export const TabsContext = createContext<{ accountName: string } | null>(null);
+
+interface ScreenProps {
+  /** Stays above the content: a `TabHeader` or a `BackHeader`. */
+  header?: ReactNode;
+  /** Stays under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls itself, such as a list; it then gets no padding either. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The starry page: clear of the status bar, home bar and keyboard, and a centred column in a wide window. */
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clear = {
+    paddingTop: top,
+    paddingBottom: use(TabsContext) ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View style={[styles.page, clear]}>
+      <NightSky />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {header}
+        <View role="main" style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.xxl,
+    gap: space.xl,
+  },
+});
