@@ -1,5 +1,6 @@
 import { SIGNS, type Planet, type Sign } from '@astro/contract';
-import { aspectedSigns, houseFrom, lordOf, type BirthChart, type PeriodLevel } from '../chart';
+import { aspectedSigns, type BirthChart, type PeriodLevel } from '../chart';
+import { houseFrom, lordOf } from '../sky';
 import type { Gochara } from './gochara';
 import type { Fact } from './types';
 

@@ -1,6 +1,6 @@
 import { dayNumber, PLANETS, SPHERES, type LocalDate } from '@astro/contract';
-import { houseFrom, type BirthChart, type Period, type PeriodLevel } from '../chart';
-import type { Sky } from '../sky';
+import type { BirthChart, Period, PeriodLevel } from '../chart';
+import { houseFrom, type Sky } from '../sky';
 import { noonOf } from './almanac';
 import { gocharaFacts, houseFacts, periodFacts } from './facts';
 import { gocharaOf } from './gochara';

@@ -1,6 +1,6 @@
 import { PLANETS, type House, type Planet, type Sign } from '@astro/contract';
-import { houseFrom } from '../chart';
-import type { Sky } from '../sky';
+
+import { houseFrom, type Sky } from '../sky';
 
 type HousePairs = Partial<Record<House, House>>;
 

@@ -1,6 +1,6 @@
 import { dateInZone, dayNumber, PLANETS, type Instant, type LocalDate, type Planet } from '@astro/contract';
-import { houseFrom, saturnPhaseOf } from '../chart';
-import { skyAt, stayAround, type Stay } from '../sky';
+import { saturnPhaseOf } from '../chart';
+import { houseFrom, skyAt, stayAround, type Stay } from '../sky';
 import { noonOf } from './almanac';
 import type { Forecast } from './forecast';
 import { gocharaOf, isGoodHouse } from './gochara';

@@ -1,5 +1,6 @@
 import type { Planet, Sphere } from '@astro/contract';
-import { houseFrom, saturnPhaseOf, type BirthChart } from '../chart';
+import { saturnPhaseOf, type BirthChart } from '../chart';
+import { houseFrom } from '../sky';
 import { isGoodHouse } from './gochara';
 import { nakshatraCount } from './tara';
 import type { Fact } from './types';

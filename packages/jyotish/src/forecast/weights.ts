@@ -22,15 +22,15 @@ type Bounds = [red: number, green: number];
 
 // prettier-ignore
 export const SPHERE_RULES: Record<Sphere, SphereRule> = {
-  career:        { houses: [10, 6],  significators: ['saturn', 'sun', 'mercury'],   tara: 1.0, chandra: 0.9, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  relationships: { houses: [7, 5],   significators: ['venus', 'jupiter', 'mars'],   tara: 0.8, chandra: 1.1, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  finance:       { houses: [2, 11],  significators: ['jupiter', 'venus', 'mercury'], tara: 1.0, chandra: 0.8, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  health:        { houses: [1, 6],   significators: ['sun', 'mars', 'saturn'],      tara: 0.8, chandra: 1.1, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
+  career:        { houses: [10, 6],  significators: ['saturn', 'sun', 'mercury'],   tara: 1.0, chandra: 0.9, bounds: [-1.35, 0.82], moonOnlyBounds: [-1.51, 0.22] },
+  relationships: { houses: [7, 5],   significators: ['venus', 'jupiter', 'mars'],   tara: 0.8, chandra: 1.1, bounds: [-1.75, 0.66], moonOnlyBounds: [-1.16, 0.93] },
+  finance:       { houses: [2, 11],  significators: ['jupiter', 'venus', 'mercury'], tara: 1.0, chandra: 0.8, bounds: [-1.30, 0.94], moonOnlyBounds: [-1.03, 0.76] },
+  health:        { houses: [1, 6],   significators: ['sun', 'mars', 'saturn'],      tara: 0.8, chandra: 1.1, bounds: [-1.69, 0.52], moonOnlyBounds: [-1.56, 0.11] },
   // The Moon's own transit is this sphere's chandrabala.
-  family:        { houses: [4, 2],   significators: ['moon', 'jupiter', 'venus'],   tara: 0.6, chandra: 0,   bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  education:     { houses: [5, 9],   significators: ['mercury', 'jupiter', 'ketu'], tara: 1.0, chandra: 0.8, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  investment:    { houses: [11, 5],  significators: ['mercury', 'rahu', 'jupiter'], tara: 1.1, chandra: 0.8, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
-  sudden_events: { houses: [8, 12],  significators: ['mars', 'rahu', 'ketu'],       tara: 1.0, chandra: 1.0, bounds: [-1, 1], moonOnlyBounds: [-1, 1] },
+  family:        { houses: [4, 2],   significators: ['moon', 'jupiter', 'venus'],   tara: 0.6, chandra: 0,   bounds: [-1.33, 0.62], moonOnlyBounds: [-0.89, 0.60] },
+  education:     { houses: [5, 9],   significators: ['mercury', 'jupiter', 'ketu'], tara: 1.0, chandra: 0.8, bounds: [-1.83, 0.37], moonOnlyBounds: [-1.24, 0.56] },
+  investment:    { houses: [11, 5],  significators: ['mercury', 'rahu', 'jupiter'], tara: 1.1, chandra: 0.8, bounds: [-1.32, 0.83], moonOnlyBounds: [-1.22, 0.48] },
+  sudden_events: { houses: [8, 12],  significators: ['mars', 'rahu', 'ketu'],       tara: 1.0, chandra: 1.0, bounds: [-2.19, -0.28], moonOnlyBounds: [-1.23, 0.08] },
 };
 
 export const WEIGHTS = {
