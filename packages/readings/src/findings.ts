@@ -55,9 +55,11 @@ export function causeOf(finding: Finding, words: Words): string {
       );
     default: {
       const { kind, sign, house } = finding;
+      const slots = { planet, sign, house };
       // The Moon's own gochara is its chandrabala.
-      const isChandra = kind === 'chandra' || (kind === 'gochara' && planet === 'moon');
-      return say(isChandra ? findings.chandra[house] : findings[kind][tone], { planet, sign, house });
+      if (kind === 'chandra' || (kind === 'gochara' && planet === 'moon'))
+        return say(findings.chandra[house], slots);
+      return say(findings[kind === 'gochara' && house === 1 ? 'overMoon' : kind][tone], slots);
     }
   }
 }
@@ -88,7 +90,10 @@ export function describeFinding(finding: Finding, words: Words): string {
     causeOf(finding, words),
     points !== null && words.say(findings.points, { points }),
   );
-  return saySpan(findings.dated, finding, words, { text });
+  const isRunning = finding.from < words.today && words.today <= finding.to;
+  return isRunning
+    ? words.say(findings.dated.running, { text, date: finding.to })
+    : saySpan(findings.dated, finding, words, { text });
 }
 
 /** What a finding means for its sphere in daily life. */

@@ -13,6 +13,7 @@ import { kindOfSlot, SLOT, type Slots, type TermKind } from './slots';
 /** One language's catalog, and the means to fill its sentences. */
 export interface Words {
   language: Language;
+  today: LocalDate;
   text: Catalog;
   names: Names;
   /** Fills a sentence's slots. A slot with no value, or a form that the language lacks, throws. */
@@ -86,6 +87,7 @@ export function wordsFor(language: Language, today: LocalDate): Words {
 
   return {
     language,
+    today,
     text,
     names,
     say,

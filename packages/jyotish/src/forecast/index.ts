@@ -2,7 +2,7 @@ export { colourOn, scoreOn } from './colours';
 export { findingsOver, readSphere } from './findings';
 export { forecastFor, skyOn, type Forecast } from './forecast';
 export { periodsOn } from './periods';
-export { nextGreenRun, runsIn, stretchesAhead, stretchOf } from './runs';
+export { colourHoldsUntil, nextGreenRun, runsIn, stretchesAhead, stretchOf } from './runs';
 export { taraOf } from './tara';
 export { themeOn, transitsOn } from './transits';
 export type * from './types';

@@ -1,7 +1,14 @@
-import { addDays, daysBetween, type MindAnswer, type Span } from '@astro/contract';
-import { nextGreenRun, runsIn, stretchOf, type Finding, type SphereReading } from '@astro/jyotish';
+import { addDays, type Colour, type MindAnswer, type Span, type Sphere } from '@astro/contract';
+import {
+  colourHoldsUntil,
+  nextGreenRun,
+  runsIn,
+  stretchOf,
+  type Finding,
+  type SphereReading,
+} from '@astro/jyotish';
 import { causeOf, describeFinding, inTurn, plainReason, saySpan, toneOf } from '../findings';
-import { followUpsFor } from '../reader';
+import type { Words } from '../words';
 import { actionFor, actionsOf } from './actions';
 import { evidenceFrom, firstOfEach, fitsColour } from './choice';
 import type { Occasion } from './occasion';
@@ -19,13 +26,14 @@ interface Prompt {
 }
 
 const QUESTIONS = 4;
+const RUNNERS_UP = 3;
 /** The catalogs call it "the next two weeks". */
 const DAYS_AHEAD = 14;
 const KINDS = { helps: ['whether', 'how'], hinders: ['why', 'when'] } as const;
 type Kind = (typeof KINDS)[keyof typeof KINDS][number];
 
 /** The strongest transits, each in a sphere of its own and, as far as they go, of a planet of its own. */
-function promptsFrom(readings: SphereReading[]): Prompt[] {
+function promptsFrom(readings: SphereReading[], day: number): Prompt[] {
   const all = readings
     .flatMap((reading) => reading.findings.map((finding) => ({ finding, reading })))
     .sort((a, b) => Math.abs(b.finding.weight) - Math.abs(a.finding.weight));
@@ -40,33 +48,49 @@ function promptsFrom(readings: SphereReading[]): Prompt[] {
     if (varied.every(({ finding }) => finding.planet !== planet && finding.sphere !== sphere))
       varied.push(prompt);
   }
-  return firstOfEach([...varied, ...transits, ...all], ({ reading }) => reading).slice(0, QUESTIONS);
+  const ranked = firstOfEach([...varied, ...transits, ...all], ({ reading }) => reading);
+  // Strong transits stay for weeks, so the runners-up take turns in the last place.
+  const last = QUESTIONS - 1;
+  return [...ranked.slice(0, last), inTurn(ranked.slice(last, last + RUNNERS_UP), day)];
 }
 
-function openingOf(kind: Kind, finding: Finding, ahead: Span, { forecast, words }: Occasion): string {
+/** What the days ahead hold for a sphere. */
+interface Ahead {
+  colour: Colour;
+  best: Span | null;
+  hardest: Span | null;
+}
+
+function lookAhead(sphere: Sphere, { forecast, date }: Occasion): Ahead {
+  const span = { from: date, to: addDays(date, DAYS_AHEAD - 1) };
+  const red = runsIn(forecast, sphere, span).find(({ colour }) => colour === 'red');
+  return {
+    colour: stretchOf(forecast, sphere, span).colour,
+    best: nextGreenRun(forecast, sphere, date),
+    hardest: red ? { from: red.from, to: colourHoldsUntil(forecast, sphere, red.to) } : null,
+  };
+}
+
+function openingOf(kind: Kind, finding: Finding, { colour, best }: Ahead, words: Words): string {
   const { openings } = words.text.questions;
-  if (kind === 'whether') return openings.whether[stretchOf(forecast, finding.sphere, ahead).colour];
+  if (kind === 'whether') return openings.whether[colour];
+  if (kind === 'when') return best ? words.say(openings.when, { date: best.from }) : openings.whenFar;
   return words.say(openings[kind], { planet: finding.planet, date: finding.to });
 }
 
-function timingOf({ sphere }: Finding, ahead: Span, { forecast, words }: Occasion): string {
+function bestDaysOf(best: Span | null, words: Words): string {
   const { questions } = words.text;
-  const runs = runsIn(forecast, sphere, ahead).sort(
-    (a, b) => daysBetween(b.from, b.to) - daysBetween(a.from, a.to),
-  );
-  const best = runs.find(({ colour }) => colour === 'green') ?? nextGreenRun(forecast, sphere, ahead.to);
-  const hardest = runs.find(({ colour }) => colour === 'red');
-  return words.paragraph(
-    best ? saySpan(questions.best, best, words) : questions.noBest,
-    hardest && saySpan(questions.hardest, hardest, words),
-  );
+  if (!best) return questions.noBest;
+  if (best.from > words.today) return saySpan(questions.best, best, words);
+  return best.to === words.today ? questions.best.today : words.say(questions.best.now, { date: best.to });
 }
 
 function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, closing: string[]): Prepared {
-  const { date, day, stage, words } = occasion;
+  const { day, stage, words } = occasion;
   const { sphere, findings } = reading;
   const question = questionsAbout(sphere, stage, words)[kind];
-  const ahead = { from: date, to: addDays(date, DAYS_AHEAD - 1) };
+  const { questions } = words.text;
+  const ahead = lookAhead(sphere, occasion);
   const against = findings.find(
     (other) =>
       toneOf(other) !== toneOf(finding) && other.planet !== finding.planet && other.planet !== 'moon',
@@ -74,16 +98,21 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
   const why = words.paragraph(
     plainReason(finding, stage, words),
     causeOf(finding, words),
+    // The other openings have already given this date.
+    (kind === 'whether' || kind === 'when') && words.say(questions.lasts, { date: finding.to }),
     against &&
       words.say(words.text.outlook.sides[toneOf(against)], { text: plainReason(against, stage, words) }),
   );
   const steps = [...new Set([actionFor(finding, stage, words), ...actionsOf(reading, day, stage, words)])];
 
   const text = [
-    `**${openingOf(kind, finding, ahead, occasion)}**`,
+    `**${openingOf(kind, finding, ahead, words)}**`,
     why,
-    timingOf(finding, ahead, occasion),
-    words.text.questions.steps,
+    words.paragraph(
+      bestDaysOf(ahead.best, words),
+      ahead.hardest && saySpan(questions.hardest, ahead.hardest, words),
+    ),
+    questions.steps,
     steps
       .slice(0, 2)
       .map((step) => `- ${step}`)
@@ -95,7 +124,7 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
     question,
     answer: {
       text,
-      followUps: followUpsFor(sphere, stage, words, [question]),
+      followUps: [questionsAbout(sphere, stage, words).ask],
       evidence: evidence.map((each) => ({ text: describeFinding(each, words) })),
       topic: sphere,
     },
@@ -104,7 +133,7 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
 
 /** "On your mind": four questions, each with its answer. */
 export function prepareQuestions(readings: SphereReading[], occasion: Occasion): Prepared[] {
-  return promptsFrom(readings).map((prompt, place) =>
+  return promptsFrom(readings, occasion.day).map((prompt, place) =>
     prepare(prompt, inTurn<Kind>(KINDS[toneOf(prompt.finding)], occasion.day + place), occasion, []),
   );
 }

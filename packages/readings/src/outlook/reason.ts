@@ -50,38 +50,35 @@ function whyChanged({ colour, findings }: SphereReading, shift: Shift, { stage, 
   };
 }
 
-/** The holders take turns, and the day's star joins them, so that a long run does not read the same each morning. */
+/** Holders take turns, and the day's star joins them, so that a long run does not read the same each morning. */
 function whatHolds({ sphere, colour, findings, holdsUntil }: SphereReading, occasion: Occasion): Reason {
   const { date, day, stage, words } = occasion;
-  const { outlook } = words.text;
-  const opening =
-    holdsUntil === date ? outlook.lastDay[colour] : words.say(outlook.holds[colour], { date: holdsUntil });
-  const turn = day + SPHERES.indexOf(sphere);
-  const starOf = (tone: Tone): Finding[] =>
-    findings.filter((finding) => finding.kind === 'tara' && toneOf(finding) === tone);
+  const { holds, lastDay, sides, asides } = words.text.outlook;
+  const opening = holdsUntil === date ? lastDay[colour] : words.say(holds[colour], { date: holdsUntil });
   const plainly = (finding: Finding): string => plainReason(finding, stage, words);
+  const labelled = (labels: Record<Tone, string>, finding: Finding): string =>
+    words.say(labels[toneOf(finding)], { text: plainly(finding) });
 
-  if (colour !== 'amber') {
-    const tone = colour === 'green' ? 'helps' : 'hinders';
-    const holders = holdersOf(findings, tone);
-    const holder = inTurn(holders.length ? holders : findings, turn);
-    const named = firstOfEach([holder, ...starOf(tone)], plainly);
-    return { text: words.paragraph(opening, ...named.map(plainly), causeOf(holder, words)), named };
-  }
+  const star = findings.find(({ kind }) => kind === 'tara');
+  const others = findings.filter((finding) => finding !== star);
+  // A mixed day shows both sides: the star's and the other.
+  const helps = colour === 'amber' ? !star || star.weight < 0 : colour === 'green';
+  const holders = holdersOf(others, helps ? 'helps' : 'hinders');
+  const holder = holders.length ? inTurn(holders, day + SPHERES.indexOf(sphere)) : findings[0]!;
+  const cause = causeOf(holder, words);
 
-  const named: Finding[] = [];
-  for (const tone of ['helps', 'hinders'] as const) {
-    // One planet on both sides would read as a contradiction.
-    const open = [...new Set([...holdersOf(findings, tone), ...starOf(tone)])].filter(
-      ({ planet }) => planet !== named[0]?.planet,
-    );
-    if (open.length) named.push(inTurn(open, turn));
+  if (!star || plainly(star) === plainly(holder)) {
+    return { text: words.paragraph(opening, plainly(holder), cause), named: [holder] };
   }
-  const sides = named.map((finding) => words.say(outlook.sides[toneOf(finding)], { text: plainly(finding) }));
-  return {
-    text: words.paragraph(opening, ...sides, ...named.map((finding) => causeOf(finding, words))),
-    named,
-  };
+  const named = [holder, star];
+  if (toneOf(star) === toneOf(holder)) {
+    return { text: words.paragraph(opening, plainly(star), plainly(holder), cause), named };
+  }
+  const sentences =
+    colour === 'amber'
+      ? [labelled(sides, holder), labelled(sides, star), cause, causeOf(star, words)]
+      : [plainly(holder), cause, labelled(asides, star)];
+  return { text: words.paragraph(opening, ...sentences), named };
 }
 
 /** Why a sphere has its colour: first in plain words, then the astrology. */

@@ -13,11 +13,14 @@ export function transitNote(planet: Planet, houseFromMoon: House, stage: LifeSta
 
 function describeTransit(transit: TransitReading, { stage, words }: Occasion): Transit {
   const { planet, retrograde, offsetBy, change } = transit;
-  const { placed, blocked, relieved } = words.text.transits;
+  const { placed, overMoon, blocked, relieved } = words.text.transits;
 
   function position({ sign, degree, house, houseFromMoon, favourable, movesOn }: Standing) {
     const note = words.paragraph(
-      words.say(placed, { house: houseFromMoon, note: transitNote(planet, houseFromMoon, stage, words) }),
+      words.say(houseFromMoon === 1 ? overMoon : placed, {
+        house: houseFromMoon,
+        note: transitNote(planet, houseFromMoon, stage, words),
+      }),
       // Vedha is read at noon, so it belongs to the sign that the planet is in then.
       offsetBy && sign === transit.sign && words.say(favourable ? blocked : relieved, { planet: offsetBy }),
     );

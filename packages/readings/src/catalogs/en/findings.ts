@@ -3,6 +3,7 @@
 export const findings = {
   // A line of evidence: {text} is one of the sentences below, and its dates follow.
   dated: {
+    running: '{text} Until {date}.',
     span: '{text} From {fromDate} to {toDate}.',
     day: '{text} On {date}.',
   },
@@ -10,6 +11,11 @@ export const findings = {
   gochara: {
     helps: '{planet} helps from {sign}, the {house:nth} sign from your Moon.',
     hinders: '{planet} brings pressure from {sign}, the {house:nth} sign from your Moon.',
+  },
+  // The same when the planet is in that very sign.
+  overMoon: {
+    helps: '{planet} helps from {sign}, your Moon sign.',
+    hinders: '{planet} brings pressure from {sign}, your Moon sign.',
   },
   vedha: '{planet} is well placed in {sign}, but {otherPlanet} blocks its help (vedha).',
   relief: '{planet} is in a hard place in {sign}, but {otherPlanet} relieves the pressure.',

@@ -14,24 +14,72 @@ export const outlook = {
     gentle: ['A day to go gently', 'Do less today, and do it calmly', 'Keep today simple and kind'],
     // One sphere stands out, as favourable (green) or as needing care (red).
     green: {
-      career: ['A day to show what you can do', 'Your efforts count for more today'],
-      relationships: ['A good day to reach out to someone', 'Good company is the gift of the day'],
-      finance: ['A good day to value what you have', 'A little saved today goes far'],
-      health: ['Your energy is with you today', 'A good day to get moving'],
-      family: ['Home is the best place to be today', 'A warm day for family'],
-      education: ['Your mind is clear today', 'A good day to learn something'],
-      investment: ['A good day to plan far ahead', 'Patience is on your side today'],
-      sudden_events: ['Leave room for a pleasant surprise', 'A change of plan may suit you today'],
+      career: [
+        'A day to show what you can do',
+        'Your efforts count for more today',
+        'A good day to finish something',
+      ],
+      relationships: [
+        'A good day to reach out to someone',
+        'Good company is the gift of the day',
+        'A warm day for those you care about',
+      ],
+      finance: [
+        'A good day to value what you have',
+        'A good day to save a little',
+        'A day for sensible choices',
+      ],
+      health: [
+        'Your energy is with you today',
+        'A good day to get moving',
+        'A good day to look after yourself',
+      ],
+      family: [
+        'Home is the best place to be today',
+        'A warm day for family',
+        'Make time for your family today',
+      ],
+      education: ['Your mind is clear today', 'A good day to learn something', 'Follow your curiosity today'],
+      investment: [
+        'A good day to plan far ahead',
+        'Patience is on your side today',
+        'Small steps add up today',
+      ],
+      sudden_events: [
+        'Leave room for a pleasant surprise',
+        'A change of plan may suit you today',
+        'A good day to try something different',
+      ],
     },
     red: {
-      career: ['Take one task at a time today', 'Steady effort is enough today'],
-      relationships: ['Listen a little longer today', 'A day for gentle words'],
-      finance: ['What you want can wait a day', 'Keep to what you need today'],
-      health: ['Make time to rest today', 'Save some energy for yourself'],
-      family: ['Bring some patience home today', 'Small kindnesses matter at home'],
-      education: ['A day to review what you know', 'Learn in small steps today'],
-      investment: ['Let big decisions wait', 'A day to watch and wait'],
-      sudden_events: ['Allow a little extra time today', 'Keep your plans flexible today'],
+      career: [
+        'Take one task at a time today',
+        'Steady effort is enough today',
+        'Ask a little less of yourself today',
+      ],
+      relationships: ['Listen a little longer today', 'A day for gentle words', 'Give people time today'],
+      finance: [
+        'What you want can wait a day',
+        'Keep to what you need today',
+        'Enjoy what costs nothing today',
+      ],
+      health: ['Make time to rest today', 'Save some energy for yourself', 'Let today have a slower pace'],
+      family: [
+        'Bring some patience home today',
+        'Small kindnesses matter at home',
+        'Keep things simple at home',
+      ],
+      education: [
+        'A day to review what you know',
+        'Learn in small steps today',
+        'Give your mind some pauses today',
+      ],
+      investment: ['Let big decisions wait', 'A day to watch and wait', 'Think it over for another day'],
+      sudden_events: [
+        'Allow a little extra time today',
+        'Keep your plans flexible today',
+        'Check twice, then go calmly',
+      ],
     },
   },
   // Opens a sphere's reason when its colour changed, because an influence began or because one ended.
@@ -65,6 +113,11 @@ export const outlook = {
   sides: {
     helps: 'In your favour: {text}',
     hinders: 'To watch: {text}',
+  },
+  // The day's star, when it goes against a favourable or a careful day.
+  asides: {
+    helps: 'One bright spot today: {text}',
+    hinders: 'One small caution for today: {text}',
   },
   // Above the outlook.
   notes: {

@@ -77,12 +77,18 @@ export const questions = {
     },
     how: 'Take small, regular steps while {planet} supports you, until {date}.',
     why: 'Your chart points to {planet}, whose pressure here is temporary and lasts until {date}.',
-    when: 'The pressure from {planet} lasts until {date}, and some days will be lighter than others.',
+    // Here {date} is the next favourable day.
+    when: 'Your chart points to easier days from {date}.',
+    whenFar: 'Expect it to ease gradually, rather than on one date.',
   },
+  // Follows the transit's astrology.
+  lasts: 'This influence lasts until {date}.',
   // When to act, and when not to.
   best: {
-    span: 'Your best days ahead are {fromDate} to {toDate}.',
-    day: 'Your best day ahead is {date}.',
+    now: 'Conditions are favourable from today until {date}.',
+    today: 'Today is a favourable day for it.',
+    span: 'Your next favourable days are {fromDate} to {toDate}.',
+    day: 'Your next favourable day is {date}.',
   },
   hardest: {
     span: 'Go gently from {fromDate} to {toDate}.',

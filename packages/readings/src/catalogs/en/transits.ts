@@ -2,6 +2,7 @@
 export const transits = {
   // {note} is one of the notes below. {house:nth} is the bare ordinal; a language without that form can write {house}.
   placed: '{house:nth} from your Moon: {note}',
+  overMoon: 'In your Moon sign: {note}',
   // Follow the note while {planet} cancels a good transit or a hard one.
   blocked: 'For now {planet} blocks this, so expect less of it.',
   relieved: 'For now {planet} softens this, so you may hardly feel it.',
