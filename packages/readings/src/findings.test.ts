@@ -22,7 +22,7 @@ test.each([
   ],
   [
     { ...dated, kind: 'period', planet: 'venus', level: 'sub', tie: 'rules', house: 2, weight: 1 },
-    'Your sub-period of Venus gives support. This planet rules your 2nd house. Until 24 January.',
+    'Your sub-period of Venus gives support. That planet rules your 2nd house. Until 24 January.',
   ],
   [
     { ...dated, from: '2027-01-24', kind: 'tara', planet: 'moon', nakshatra: 'rohini', tara: 2, weight: 0.3 },

@@ -103,6 +103,6 @@ export function plainReason(finding: Finding, stage: LifeStage, words: Words): s
   const tara = finding.kind === 'tara' ? finding.tara : null;
   const forMinor = minorWording(sphere, stage, words);
   // Taras of one tone are two apart, so halving them gives each its own sentence.
-  if (forMinor) return inTurn(forMinor.reasons[tone], tara ? Math.floor(tara / 2) : PLANETS.indexOf(planet));
+  if (forMinor) return inTurn(forMinor.reasons[tone], tara ? Math.ceil(tara / 2) : PLANETS.indexOf(planet));
   return tara ? words.text.taras[sphere][tara] : words.text.spheres[sphere][tone][planet];
 }

@@ -9,9 +9,10 @@ import {
 } from '@astro/jyotish';
 import { causeOf, describeFinding, inTurn, plainReason, saySpan, toneOf } from '../findings';
 import type { Words } from '../words';
-import { actionFor, actionsOf } from './actions';
-import { evidenceFrom, firstOfEach, fitsColour } from './choice';
+import { stepsFor } from './actions';
+import { evidenceFrom } from './choice';
 import type { Occasion } from './occasion';
+import { promptsFrom, type Prompt } from './prompts';
 import { questionsAbout } from './questions';
 
 export interface Prepared {
@@ -19,40 +20,10 @@ export interface Prepared {
   answer: Omit<MindAnswer, 'threadId'>;
 }
 
-/** A transit worth asking about, in the sphere that it touches. */
-interface Prompt {
-  finding: Finding;
-  reading: SphereReading;
-}
-
-const QUESTIONS = 4;
-const RUNNERS_UP = 3;
 /** The catalogs call it "the next two weeks". */
 const DAYS_AHEAD = 14;
 const KINDS = { helps: ['whether', 'how'], hinders: ['why', 'when'] } as const;
 type Kind = (typeof KINDS)[keyof typeof KINDS][number];
-
-/** The strongest transits, each in a sphere of its own and, as far as they go, of a planet of its own. */
-function promptsFrom(readings: SphereReading[], day: number): Prompt[] {
-  const all = readings
-    .flatMap((reading) => reading.findings.map((finding) => ({ finding, reading })))
-    .sort((a, b) => Math.abs(b.finding.weight) - Math.abs(a.finding.weight));
-  // The Moon is gone too soon to be on anyone's mind, and a question must not quarrel with its sphere's colour.
-  const transits = all.filter(
-    ({ finding, reading }) =>
-      finding.kind !== 'period' && finding.planet !== 'moon' && fitsColour(finding, reading.colour),
-  );
-  const varied: Prompt[] = [];
-  for (const prompt of transits) {
-    const { planet, sphere } = prompt.finding;
-    if (varied.every(({ finding }) => finding.planet !== planet && finding.sphere !== sphere))
-      varied.push(prompt);
-  }
-  const ranked = firstOfEach([...varied, ...transits, ...all], ({ reading }) => reading);
-  // Strong transits stay for weeks, so the runners-up take turns in the last place.
-  const last = QUESTIONS - 1;
-  return [...ranked.slice(0, last), inTurn(ranked.slice(last, last + RUNNERS_UP), day)];
-}
 
 /** What the days ahead hold for a sphere. */
 interface Ahead {
@@ -86,7 +57,7 @@ function bestDaysOf(best: Span | null, words: Words): string {
 }
 
 function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, closing: string[]): Prepared {
-  const { day, stage, words } = occasion;
+  const { stage, words } = occasion;
   const { sphere, findings } = reading;
   const question = questionsAbout(sphere, stage, words)[kind];
   const { questions } = words.text;
@@ -103,7 +74,6 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
     against &&
       words.say(words.text.outlook.sides[toneOf(against)], { text: plainReason(against, stage, words) }),
   );
-  const steps = [...new Set([actionFor(finding, stage, words), ...actionsOf(reading, day, stage, words)])];
 
   const text = [
     `**${openingOf(kind, finding, ahead, words)}**`,
@@ -113,8 +83,7 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
       ahead.hardest && saySpan(questions.hardest, ahead.hardest, words),
     ),
     questions.steps,
-    steps
-      .slice(0, 2)
+    stepsFor(finding, reading, stage, words)
       .map((step) => `- ${step}`)
       .join('\n'),
     ...closing,

@@ -4,7 +4,7 @@ import { minorWording } from '../findings';
 import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 
-export type SphereQuestions = Catalog['questions']['about'][Sphere];
+type SphereQuestions = Catalog['questions']['about'][Sphere];
 
 export function questionsAbout(sphere: Sphere, stage: LifeStage, words: Words): SphereQuestions {
   const { about, elderCareer } = words.text.questions;

@@ -32,8 +32,9 @@ function whyChanged({ colour, findings }: SphereReading, shift: Shift, { stage, 
   const opening = words.text.outlook.changed[shift.how][moveOf(colour, shift)];
   if (shift.how === 'began') {
     const { finding } = shift;
+    const cancelled = 'by' in finding && words.text.outlook.cancelled[finding.kind];
     return {
-      text: words.paragraph(opening, plainReason(finding, stage, words), causeOf(finding, words)),
+      text: words.paragraph(opening, cancelled, plainReason(finding, stage, words), causeOf(finding, words)),
       named: [finding],
     };
   }
@@ -60,11 +61,17 @@ function whatHolds({ sphere, colour, findings, holdsUntil }: SphereReading, occa
     words.say(labels[toneOf(finding)], { text: plainly(finding) });
 
   const star = findings.find(({ kind }) => kind === 'tara');
-  const others = findings.filter((finding) => finding !== star);
   // A mixed day shows both sides: the star's and the other.
   const helps = colour === 'amber' ? !star || star.weight < 0 : colour === 'green';
-  const holders = holdersOf(others, helps ? 'helps' : 'hinders');
-  const holder = holders.length ? inTurn(holders, day + SPHERES.indexOf(sphere)) : findings[0]!;
+  const tone = helps ? 'helps' : 'hinders';
+  // The Moon moves on within days, so it is named only when nothing slower holds the colour.
+  const slow = holdersOf(
+    findings.filter(({ kind, planet }) => kind === 'period' || planet !== 'moon'),
+    tone,
+  );
+  const holder = slow.length
+    ? inTurn(slow, day + SPHERES.indexOf(sphere))
+    : (holdersOf(findings, tone)[0] ?? findings[0]!);
   const cause = causeOf(holder, words);
 
   if (!star || plainly(star) === plainly(holder)) {

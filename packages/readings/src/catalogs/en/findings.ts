@@ -46,9 +46,9 @@ export const findings = {
     },
   },
   tie: {
-    rules: 'This planet rules your {house}.',
-    occupies: 'At your birth this planet was in your {house}.',
-    signifies: 'This planet stands for this part of life.',
+    rules: 'That planet rules your {house}.',
+    occupies: 'At your birth that planet was in your {house}.',
+    signifies: 'That planet is a natural guardian (karaka) of this part of life.',
   },
   // The day's nakshatra, counted from the birth nakshatra.
   tara: {

@@ -9,10 +9,11 @@ export const minors = {
         'You are keen to do things by yourself.',
         'Effort at school or play brings visible progress.',
         'Encouragement from an adult goes a long way.',
+        'You may discover something you are good at.',
       ],
       hinders: [
         'Tasks can feel bigger than they are.',
-        'Praise may be slower to come than you hoped.',
+        'You may need more encouragement than usual.',
         'Rules and instructions can feel frustrating.',
         'It is tempting to compare yourself with others.',
       ],
@@ -48,6 +49,7 @@ export const minors = {
         'Friends enjoy having you around.',
         'Sharing and taking turns feel natural.',
         'A quarrel between friends is quickly forgotten.',
+        'There is plenty to laugh about with friends.',
       ],
       hinders: [
         'Small quarrels with friends start more easily.',
@@ -87,6 +89,7 @@ export const minors = {
         'You take good care of your things.',
         'Saving something for later feels satisfying.',
         'Giving brings as much joy as getting.',
+        'You choose well between one thing and another.',
       ],
       hinders: [
         'New things look very tempting.',
@@ -126,6 +129,7 @@ export const minors = {
         'You have patience for things that grow slowly.',
         'A hobby can grow into a lasting interest.',
         'It is fun to imagine what you could build.',
+        'Something you began earlier is taking shape.',
       ],
       hinders: [
         'Waiting for results feels hard.',

@@ -97,6 +97,11 @@ export const outlook = {
       toRed: 'Some of yesterday’s support has passed, so go gently.',
     },
   },
+  // Follows it when one planet has begun to cancel another's transit.
+  cancelled: {
+    vedha: 'Some of your usual support is on hold.',
+    relief: 'A standing difficulty weighs less for now.',
+  },
   // Opens it when the colour is yesterday's. {date} is the colour's last day.
   holds: {
     green: 'Still favourable, and it lasts until {date}.',
@@ -117,7 +122,7 @@ export const outlook = {
   // The day's star, when it goes against a favourable or a careful day.
   asides: {
     helps: 'One bright spot today: {text}',
-    hinders: 'One small caution for today: {text}',
+    hinders: 'One caution for today: {text}',
   },
   // Above the outlook.
   notes: {

@@ -75,10 +75,10 @@ export const questions = {
       amber: 'It can be, if you choose your days: the next two weeks are mixed.',
       red: 'Better to prepare now and act later: the next two weeks ask for care.',
     },
-    how: 'Take small, regular steps while {planet} supports you, until {date}.',
+    how: 'Start with the two steps below, while you have the support of {planet}, until {date}.',
     why: 'Your chart points to {planet}, whose pressure here is temporary and lasts until {date}.',
     // Here {date} is the next favourable day.
-    when: 'Your chart points to easier days from {date}.',
+    when: 'Your chart shows a clear turn for the better on {date}.',
     whenFar: 'Expect it to ease gradually, rather than on one date.',
   },
   // Follows the transit's astrology.
