@@ -8,11 +8,6 @@ import { SPHERE_RULES, WEIGHTS } from './weights';
 
 const NEUTRAL_POINTS = 4;
 
-/** The share that an item gets from its place in a sphere's list; none if it is not there. */
-function shareOf<T>(item: T, list: readonly T[]): number {
-  return WEIGHTS.rank[list.indexOf(item)] ?? 0;
-}
-
 /** How well a planet is placed at birth, from about −2 to 1.3. */
 function conditionAtBirth(chart: BirthChart, planet: Planet): number {
   const { dignity, combust, sign } = chart.planets[planet];
@@ -29,10 +24,16 @@ export function strengthOf(fact: Fact, chart: BirthChart): number {
   const { good, hard, presence } = WEIGHTS.planets[fact.planet];
   const { moon } = chart.planets;
   switch (fact.kind) {
-    case 'gochara':
-      if (isGoodHouse(fact.planet, fact.house)) return good;
-      if (fact.planet === 'saturn' && saturnPhaseOf(moon.sign, fact.sign)) return hard * WEIGHTS.saturnPhase;
-      return hard * (WEIGHTS.hardestHouses[fact.house] ?? 1);
+    case 'gochara': {
+      const condition = WEIGHTS.birthCondition * conditionAtBirth(chart, fact.planet);
+      if (isGoodHouse(fact.planet, fact.house)) return good * (1 + condition);
+      const inSaturnPhase = fact.planet === 'saturn' && saturnPhaseOf(moon.sign, fact.sign);
+      return (
+        hard *
+        (1 - condition) *
+        (inSaturnPhase ? WEIGHTS.saturnPhase : (WEIGHTS.hardestHouses[fact.house] ?? 1))
+      );
+    }
     case 'vedha':
     case 'relief':
       return WEIGHTS[fact.kind];
@@ -58,17 +59,12 @@ export function strengthOf(fact: Fact, chart: BirthChart): number {
 /** How much of a fact's strength reaches a sphere: zero when it has no bearing on it. */
 export function bearingOn(sphere: Sphere, fact: Fact): number {
   const rule = SPHERE_RULES[sphere];
-  switch (fact.kind) {
-    case 'gochara':
-    case 'vedha':
-    case 'relief':
-      return shareOf(fact.planet, rule.significators);
-    case 'occupation':
-    case 'aspect':
-    case 'period':
-      return fact.house ? shareOf(fact.house, rule.houses) : shareOf(fact.planet, rule.significators);
-    case 'tara':
-    case 'chandra':
-      return rule[fact.kind];
-  }
+  if (fact.kind === 'tara' || fact.kind === 'chandra') return rule[fact.kind];
+  // A gochara's house is counted from the Moon, and says how the planet fares, not which sphere it touches.
+  const house =
+    fact.kind === 'occupation' || fact.kind === 'aspect' || fact.kind === 'period' ? fact.house : null;
+  const share = house
+    ? WEIGHTS.houseShares[rule.houses.indexOf(house)]
+    : WEIGHTS.significatorShares[rule.significators.indexOf(fact.planet)];
+  return share ?? 0;
 }

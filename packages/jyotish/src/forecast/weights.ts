@@ -22,20 +22,21 @@ type Bounds = [red: number, green: number];
 
 // prettier-ignore
 export const SPHERE_RULES: Record<Sphere, SphereRule> = {
-  career:        { houses: [10, 6],  significators: ['saturn', 'sun', 'mercury'],   tara: 1.0, chandra: 0.9, bounds: [-1.35, 0.82], moonOnlyBounds: [-1.51, 0.22] },
-  relationships: { houses: [7, 5],   significators: ['venus', 'jupiter', 'mars'],   tara: 0.8, chandra: 1.1, bounds: [-1.75, 0.66], moonOnlyBounds: [-1.16, 0.93] },
-  finance:       { houses: [2, 11],  significators: ['jupiter', 'venus', 'mercury'], tara: 1.0, chandra: 0.8, bounds: [-1.30, 0.94], moonOnlyBounds: [-1.03, 0.76] },
-  health:        { houses: [1, 6],   significators: ['sun', 'mars', 'saturn'],      tara: 0.8, chandra: 1.1, bounds: [-1.69, 0.52], moonOnlyBounds: [-1.56, 0.11] },
+  career:        { houses: [10, 6], significators: ['saturn', 'sun'],      tara: 1.0, chandra: 0.9, bounds: [-1.35, 1.07], moonOnlyBounds: [-1.27, 0.25] },
+  relationships: { houses: [7, 5],  significators: ['venus', 'jupiter'],   tara: 1.1, chandra: 1.4, bounds: [-2.04, 0.91], moonOnlyBounds: [-1.24, 1.11] },
+  finance:       { houses: [2, 11], significators: ['jupiter', 'venus'],   tara: 1.0, chandra: 0.9, bounds: [-1.78, 0.98], moonOnlyBounds: [-1.27, 0.66] },
+  health:        { houses: [1, 6],  significators: ['sun', 'mars'],        tara: 0.9, chandra: 1.1, bounds: [-1.55, 0.88], moonOnlyBounds: [-1.28, 0.20] },
   // The Moon's own transit is this sphere's chandrabala.
-  family:        { houses: [4, 2],   significators: ['moon', 'jupiter', 'venus'],   tara: 0.6, chandra: 0,   bounds: [-1.33, 0.62], moonOnlyBounds: [-0.89, 0.60] },
-  education:     { houses: [5, 9],   significators: ['mercury', 'jupiter', 'ketu'], tara: 1.0, chandra: 0.8, bounds: [-1.83, 0.37], moonOnlyBounds: [-1.24, 0.56] },
-  investment:    { houses: [11, 5],  significators: ['mercury', 'rahu', 'jupiter'], tara: 1.1, chandra: 0.8, bounds: [-1.32, 0.83], moonOnlyBounds: [-1.22, 0.48] },
-  sudden_events: { houses: [8, 12],  significators: ['mars', 'rahu', 'ketu'],       tara: 1.0, chandra: 1.0, bounds: [-2.19, -0.28], moonOnlyBounds: [-1.23, 0.08] },
+  family:        { houses: [4, 2],  significators: ['moon', 'venus'],      tara: 0.5, chandra: 0.0, bounds: [-1.46, 0.90], moonOnlyBounds: [-0.86, 0.76] },
+  education:     { houses: [5, 9],  significators: ['mercury', 'jupiter'], tara: 1.1, chandra: 0.8, bounds: [-2.20, 0.48], moonOnlyBounds: [-1.35, 0.52] },
+  investment:    { houses: [11, 5], significators: ['mercury', 'rahu'],    tara: 1.1, chandra: 0.7, bounds: [-1.48, 1.09], moonOnlyBounds: [-1.21, 0.45] },
+  sudden_events: { houses: [8, 12], significators: ['mars', 'ketu'],       tara: 0.9, chandra: 0.9, bounds: [-2.28, 0.05], moonOnlyBounds: [-0.84, 0.09] },
 };
 
 export const WEIGHTS = {
-  /** The share of a sphere's first, second and third significator, and of its first and second house. */
-  rank: [1, 0.7, 0.5],
+  /** The share of a sphere's first and second significator, and of its first and second house. */
+  significatorShares: [1, 0.55],
+  houseShares: [1, 0.65],
 
   /**
    * `good` and `hard` weigh a significator's transit from the Moon. A planet with few good houses gives much in them
@@ -43,32 +44,34 @@ export const WEIGHTS = {
    */
   planets: {
     sun: { good: 2.2, hard: -0.8, presence: 0.9 },
-    moon: { good: 1.3, hard: -0.8, presence: 0.45 },
-    mars: { good: 2.4, hard: -0.6, presence: 0.9 },
+    moon: { good: 1.3, hard: -0.8, presence: 0.6 },
+    mars: { good: 2.6, hard: -0.45, presence: 0.9 },
     mercury: { good: 1.8, hard: -1.1, presence: 0.8 },
     jupiter: { good: 1.8, hard: -0.9, presence: 0.9 },
     venus: { good: 1.4, hard: -1.8, presence: 0.8 },
-    saturn: { good: 2.0, hard: -0.6, presence: 0.9 },
-    rahu: { good: 2.0, hard: -0.5, presence: 0.6 },
-    ketu: { good: 2.0, hard: -0.5, presence: 0.6 },
+    saturn: { good: 2.2, hard: -0.5, presence: 0.9 },
+    rahu: { good: 2.2, hard: -0.35, presence: 0.5 },
+    ketu: { good: 2.2, hard: -0.35, presence: 0.5 },
   } satisfies Record<Planet, { good: number; hard: number; presence: number }>,
   /** A hard transit counts more in these houses from the Moon. */
   hardestHouses: { 8: 1.5, 12: 1.25 } as Partial<Record<House, number>>,
   /** Saturn's instead counts more during Sade Sati and the two Dhaiyas. */
   saturnPhase: 1.6,
+  /** A planet well placed at birth gives more in its good transits and takes less in its hard ones. */
+  birthCondition: 0.4,
   /** What is left of a transit that another planet cancels. */
   vedha: -0.1,
   relief: 0.1,
 
   /** For each ashtakavarga point above or below four. */
-  occupationPoint: 0.6,
-  aspectPoint: 0.25,
+  occupationPoint: 0.8,
+  aspectPoint: 0.33,
   /** The nodes have no points. They help in the growing houses and hinder elsewhere. */
   growingHouses: [3, 6, 10, 11] as House[],
 
   /** A period's weight is its level × its tie to the sphere × its lord's condition at birth. */
   periodLevel: { major: 0.6, sub: 0.7, subSub: 0.4 } satisfies Record<PeriodLevel, number>,
-  periodTie: { rules: 1, occupies: 0.8, signifies: 0.6 },
+  periodTie: { rules: 1.2, occupies: 1, signifies: 1.8 },
   dignity: {
     exalted: 1,
     moolatrikona: 0.9,
@@ -99,7 +102,7 @@ export const WEIGHTS = {
   /** A hard tara softens in the second and third round of nine (B. V. Raman). */
   taraRound: [1, 0.5, 0.25],
   /** The 2nd, 5th and 9th are middling. */
-  chandra: { 1: 0.5, 3: 0.5, 4: -0.5, 6: 0.5, 7: 0.5, 8: -0.9, 10: 0.5, 11: 0.6, 12: -0.5 } as Partial<
+  chandra: { 1: 0.3, 3: 0.3, 4: -0.3, 6: 0.3, 7: 0.3, 8: -0.55, 10: 0.3, 11: 0.35, 12: -0.3 } as Partial<
     Record<House, number>
   >,
 
