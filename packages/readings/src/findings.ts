@@ -1,4 +1,4 @@
-import { PLANETS, type Span, type Sphere } from '@astro/contract';
+import { dayNumber, PLANETS, type Planet, type Span, type Sphere } from '@astro/contract';
 import type { Finding } from '@astro/jyotish';
 import type { Catalog } from './catalogs';
 import type { Slots } from './slots';
@@ -96,13 +96,18 @@ export function describeFinding(finding: Finding, words: Words): string {
     : saySpan(findings.dated, finding, words, { text });
 }
 
-/** What a finding means for its sphere in daily life. */
+/** What a finding means for its sphere in daily life. Slow influences are worded differently on alternate days. */
 export function plainReason(finding: Finding, stage: LifeStage, words: Words): string {
   const { sphere, planet } = finding;
+  const { spheres, restated, taras } = words.text;
   const tone = toneOf(finding);
-  const tara = finding.kind === 'tara' ? finding.tara : null;
-  const forMinor = minorWording(sphere, stage, words);
-  // Taras of one tone are two apart, so halving them gives each its own sentence.
-  if (forMinor) return inTurn(forMinor.reasons[tone], tara ? Math.ceil(tara / 2) : PLANETS.indexOf(planet));
-  return tara ? words.text.taras[sphere][tara] : words.text.spheres[sphere][tone][planet];
+  const forMinor = minorWording(sphere, stage, words)?.reasons[tone];
+  if (finding.kind === 'tara') {
+    // Taras of one tone are about two apart, so halving them gives each its own sentence.
+    return forMinor ? inTurn(forMinor, Math.ceil(finding.tara / 2)) : taras[sphere][finding.tara];
+  }
+  const day = dayNumber(words.today);
+  if (forMinor) return inTurn(forMinor, day + PLANETS.indexOf(planet));
+  const seconds: Partial<Record<Planet, string>> = day % 2 ? restated[sphere][tone] : {};
+  return seconds[planet] ?? spheres[sphere][tone][planet];
 }

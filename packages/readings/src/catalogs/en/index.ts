@@ -8,6 +8,7 @@ import { notices } from './notices';
 import { outlook } from './outlook';
 import { periods } from './periods';
 import { questions } from './questions';
+import { restated } from './restated';
 import { spheres } from './spheres';
 import { taras } from './taras';
 import { transits } from './transits';
@@ -24,6 +25,7 @@ export const en = {
   outlook,
   periods,
   questions,
+  restated,
   spheres,
   taras,
   transits,
