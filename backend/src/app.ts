@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
+import { alertRoutes } from './alerts/routes';
 import { accountRoutes } from './auth/account-routes';
 import { requireSession } from './auth/authenticate';
 import { signInRoutes } from './auth/sign-in-routes';
@@ -9,11 +10,22 @@ import type { Api, Routes } from './http/routes';
 import { createServer } from './http/server';
 import { OPENAPI, serviceRoutes } from './http/service-routes';
 import { serveWebBuild } from './http/web';
+import { matchRoutes } from './matches/routes';
+import { placeRoutes } from './places/routes';
+import { outlookRoutes } from './outlook/routes';
+import { profileRoutes } from './profiles/routes';
 
 const OPEN_ROUTES: Routes[] = [serviceRoutes, signInRoutes];
 
 /** These find the caller in `request.user`. */
-const SIGNED_IN_ROUTES: Routes[] = [accountRoutes];
+const SIGNED_IN_ROUTES: Routes[] = [
+  accountRoutes,
+  matchRoutes,
+  placeRoutes,
+  profileRoutes,
+  outlookRoutes,
+  alertRoutes,
+];
 
 /** The API under /api, and the web build around it. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {

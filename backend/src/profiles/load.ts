@@ -1,16 +1,22 @@
 import { ageOn, type LocalDate } from '@astro/contract';
 import type { BirthChart } from '@astro/jyotish';
 import type { Subject } from '@astro/readings';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 import type { Db } from '../db';
 import { charts, profiles, type ProfileRow } from '../db/schema';
 import { ApiError, found } from '../errors';
 
 export type ChartedProfile = ProfileRow & { chart: BirthChart; computedAt: Date };
 
-/** In the order in which they were made, which puts the user's own first. */
+const WITH_CHART = { ...getTableColumns(profiles), chart: charts.chart, computedAt: charts.computedAt };
+
+/** The user's own first, then in the order in which they were made. */
 export function listProfiles(db: Db, userId: string): Promise<ProfileRow[]> {
-  return db.select().from(profiles).where(eq(profiles.userId, userId)).orderBy(profiles.seq);
+  return db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.userId, userId))
+    .orderBy(ne(profiles.relation, 'self'), profiles.seq);
 }
 
 /** Refuses with 404 unless the profile is the user's. */
@@ -26,7 +32,7 @@ export async function ownedProfile(db: Db, userId: string, id: string): Promise<
 /** In the order of `ids`. Refuses with 404 unless all are the user's, and with 409 while a chart is pending. */
 export async function chartedProfiles(db: Db, userId: string, ids: string[]): Promise<ChartedProfile[]> {
   const rows = await db
-    .select({ ...getTableColumns(profiles), chart: charts.chart, computedAt: charts.computedAt })
+    .select(WITH_CHART)
     .from(profiles)
     .leftJoin(charts, eq(charts.profileId, profiles.id))
     .where(and(inArray(profiles.id, ids), eq(profiles.userId, userId)));
@@ -37,6 +43,15 @@ export async function chartedProfiles(db: Db, userId: string, ids: string[]): Pr
       if (!chart || !computedAt) throw new ApiError('chart_pending');
       return { ...profile, chart, computedAt };
     });
+}
+
+/** Those of the user's profiles whose chart is not pending. */
+export function readyProfiles(db: Db, userId: string): Promise<ChartedProfile[]> {
+  return db
+    .select(WITH_CHART)
+    .from(profiles)
+    .innerJoin(charts, eq(charts.profileId, profiles.id))
+    .where(eq(profiles.userId, userId));
 }
 
 export async function chartedProfile(db: Db, userId: string, id: string): Promise<ChartedProfile> {

@@ -1,1 +1,2 @@
-export {};
+export { compareCharts } from './compare';
+export * from './types';

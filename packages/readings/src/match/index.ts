@@ -1,1 +1,1 @@
-export {};
+export { describeComparison, type PairNames } from './describe';

@@ -1,0 +1,1 @@
+export { loadMatch, type ComparedPartner } from './report';
