@@ -1,1 +1,2 @@
-export {};
+export type { Grounds as PlacementGrounds } from './check';
+export { applyEdits, falsePlacementsIn, placementFilter, type Edit } from './filter';
