@@ -15,7 +15,7 @@ type Series = Record<string, number[][]>;
 
 /** The terms kept are those that matter within this many years of 2000. */
 const YEARS = 110;
-const SMALLEST_MOON_ARCSECONDS = 0.003;
+const SMALLEST_MOON_ARCSECONDS = 0.005;
 /** Later values in astronomia are forecasts that the Earth did not follow. */
 const DELTA_T_YEARS = { first: 1850, last: 2023 };
 

@@ -13,6 +13,17 @@ const SUN: State = { x: 0, y: 0, z: 0, vx: 0, vy: 0 };
 const SUN_RADIUS = 0.00465;
 const SUN_SCHWARZSCHILD_RADIUS = 1.974e-8;
 
+/** Seconds of arc by which VSOP87's equinox and precession run ahead of today's standard. */
+const FRAME_DRIFT = { atJ2000: 0.09, perCentury: 0.3 };
+/**
+ * In its place for the slowest planets, whose ingresses move by minutes for 0.1″: a straight line
+ * fitted to the difference from JPL's DE431 over 1900–2026.
+ */
+const OUTER_DRIFT: Partial<Record<Planet, typeof FRAME_DRIFT>> = {
+  jupiter: { atJ2000: 0.22, perCentury: 0.52 },
+  saturn: { atJ2000: 0.2, perCentury: 0.45 },
+};
+
 /** Below this many degrees a day, a rough speed may have the wrong sign. */
 const NEAR_STATION = 0.005;
 const SPEED_STEP_MS = 1_800_000;
@@ -44,7 +55,7 @@ function deflection(body: State, earth: State): number {
   return (SUN_SCHWARZSCHILD_RADIUS * massShare * sideways) / (earthRadius * (1 + cosAtSun));
 }
 
-function seenFrom(earth: State, body: State, centuries: number): Motion {
+function seenFrom(earth: State, body: State): Motion {
   const vx = body.vx - earth.vx;
   const vy = body.vy - earth.vy;
   // Stepping both bodies back by the light time allows for aberration too.
@@ -52,10 +63,8 @@ function seenFrom(earth: State, body: State, centuries: number): Motion {
   const x = body.x - earth.x - vx * delay;
   const y = body.y - earth.y - vy * delay;
   const radians = Math.atan2(y, x) + (body === SUN ? 0 : deflection(body, earth));
-  // VSOP87's equinox and rate of precession differ slightly from today's standard.
-  const frameShift = -(0.09 + 0.3 * centuries) * DEGREES_PER_ARCSECOND;
   return {
-    longitude: radians / RADIANS_PER_DEGREE + frameShift,
+    longitude: radians / RADIANS_PER_DEGREE,
     roughSpeed: (x * vy - y * vx) / (x * x + y * y) / RADIANS_PER_DEGREE,
   };
 }
@@ -74,7 +83,10 @@ function observe(instant: Instant): (planet: Planet) => Motion {
       return { longitude: planet === 'rahu' ? rahu : rahu + 180, roughSpeed: -1 };
     }
     earth ??= heliocentricState('earth', centuries);
-    return seenFrom(earth, planet === 'sun' ? SUN : heliocentricState(planet, centuries), centuries);
+    const motion = seenFrom(earth, planet === 'sun' ? SUN : heliocentricState(planet, centuries));
+    const { atJ2000, perCentury } = OUTER_DRIFT[planet] ?? FRAME_DRIFT;
+    motion.longitude -= (atJ2000 + perCentury * centuries) * DEGREES_PER_ARCSECOND;
+    return motion;
   }
 
   return (planet) => {

@@ -42,12 +42,12 @@ function reversal(house: House): Rule {
 
 /** Each linked pair of a lord of one of `these` houses and a lord of one of `those`. */
 function linkedLords(chart: Houses, these: House[], those: House[]): Formations {
+  const pairs: Formations = [];
   const others = those.map((house) => chart.lord(house));
-  return these
-    .map((house) => chart.lord(house))
-    .flatMap((lord) =>
-      others.filter((other) => linked(chart.sky, lord, other)).map((other) => [lord, other]),
-    );
+  for (const lord of these.map((house) => chart.lord(house))) {
+    for (const other of others) if (linked(chart.sky, lord, other)) pairs.push([lord, other]);
+  }
+  return pairs;
 }
 
 export const FROM_ASCENDANT: Record<Exclude<YogaKey, keyof typeof FROM_PLANETS>, Rule> = {

@@ -23,8 +23,8 @@ export function findYogas(sky: Sky, ascendant: Sign | null): Yoga[] {
 
   search(FROM_PLANETS, sky);
   if (ascendant) search(FROM_ASCENDANT, new Houses(sky, ascendant));
-  return YOGA_KEYS.flatMap((key) => {
-    const formations = found.get(key);
-    return formations ? { key, planets: [...new Set(formations.flat())] } : [];
-  });
+  return YOGA_KEYS.filter((key) => found.has(key)).map((key) => ({
+    key,
+    planets: [...new Set(found.get(key)?.flat())],
+  }));
 }
