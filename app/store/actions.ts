@@ -11,3 +11,6 @@ export const started = createAction<{ token: string | null; stored: Stored }>('s
 export const restored = createAction<Stored>('restored');
 
 export const requestUnanswered = createAction('requestUnanswered');
+
+/** These matches went with a profile, and their threads go with them. */
+export const matchesLost = createAction<string[]>('matchesLost');

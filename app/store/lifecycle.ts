@@ -2,13 +2,16 @@ import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { watchConnection } from '@/services/connectivity';
-import type { AppStore } from '.';
+import type { AppStore, RootState } from '.';
 import { selectStatus } from './account';
-import { requestUnanswered, signedOut } from './actions';
+import { matchesLost, requestUnanswered, signedOut } from './actions';
 import { accountApi } from './api/account';
 import { api } from './api/base';
+import { profilesApi } from './api/profiles';
 import { closeOrphanedStreams } from './chat/ask';
 import { clockRead, connectionChanged, readClock } from './device';
+import { peopleIn } from './matches';
+import { goneProfiles } from './removals';
 import { persist, restore } from './storage/persist';
 import { gaps, refreshAccount, refreshLists } from './sync';
 
@@ -93,10 +96,25 @@ function followBackend(store: AppStore): Stop {
     on(requestUnanswered.match, connection.check),
     on(signedOut.match, () => dispatch(api.util.resetApiState())),
     on(accountApi.endpoints.signIn.matchFulfilled, catchUp),
+    on(profilesApi.endpoints.deleteProfile.matchFulfilled, () => dispatch(refreshLists())),
   ];
   catchUp();
   return () => stops.forEach((stop) => stop());
 }
+
+/** A deleted partner takes their matches' threads along, though those belong to another profile. */
+const dropLostMatchThreads = ({ dispatch }: AppStore): Stop =>
+  dispatch(
+    addListener({
+      predicate: (action) => goneProfiles(action) !== undefined,
+      effect(action, { getOriginalState }) {
+        const gone = goneProfiles(action);
+        const matches = (getOriginalState() as RootState).matches.pages?.items ?? [];
+        const lost = matches.filter((match) => gone && peopleIn(match).some(gone));
+        if (lost.length > 0) dispatch(matchesLost(lost.map(({ id }) => id)));
+      },
+    }),
+  );
 
 /** Opens the phone's copy, and only then turns to the network. */
 export function run(store: AppStore): Stop {
@@ -107,6 +125,7 @@ export function run(store: AppStore): Stop {
       followBackend(store),
       followClock(store),
       fillGaps(store),
+      dropLostMatchThreads(store),
       store.subscribe(() => closeOrphanedStreams(store.getState())),
     ),
   );

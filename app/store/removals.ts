@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { matchesLost } from './actions';
 import { matchesApi } from './api/matches';
 import { profilesApi } from './api/profiles';
 import { threadsApi } from './api/threads';
@@ -25,6 +26,7 @@ export function goneThreads(action: UnknownAction): ((thread: Owned) => boolean)
   if (matchesApi.endpoints.deleteMatch.matchFulfilled(action)) {
     return ({ matchId }) => matchId === action.meta.arg.originalArgs;
   }
+  if (matchesLost.match(action)) return ({ matchId }) => action.payload.some((id) => id === matchId);
   const profileIsGone = goneProfiles(action);
   return profileIsGone && (({ profileId }) => profileIsGone(profileId));
 }

@@ -55,7 +55,6 @@ export const profilesApi = api.injectEndpoints({
     }),
     deleteProfile: build.mutation<null, string>({
       queryFn: (id, _context, _options, send) => removeRecord(`/profiles/${id}`, send),
-      invalidatesTags: (_result, error) => (error ? [] : ['Threads', 'Inbox']),
     }),
     chart: build.query<Chart, ChartArg>({
       query: ({ profileId }) => ({ path: `/profiles/${profileId}/chart` }),

@@ -8,8 +8,14 @@ import { api, noteChange } from '../api/base';
 import { threadsApi } from '../api/threads';
 import { exchangeSaved } from './actions';
 import { asked, drafted, failed, finished, streamed, withdrawn } from './conversations';
-import { messageKey, newExchange, titleFrom } from './messages';
-import { selectConversation, selectDraftKey, selectMessages, selectSaves } from './selectors';
+import { emptyAnswer, messageKey, newQuestion, titleFrom } from './messages';
+import {
+  selectConversation,
+  selectDraftKey,
+  selectMessages,
+  selectQuestionOf,
+  selectSaves,
+} from './selectors';
 
 type Exchange = [question: Message, answer: Message];
 
@@ -81,10 +87,11 @@ const turnAway =
   };
 
 const run =
-  (exchange: Exchange, allowSaving: boolean): Thunk<Promise<void>> =>
+  (question: Message, allowSaving: boolean): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const [question, answer] = exchange;
     const { threadId, id: questionId } = question;
+    const answer = emptyAnswer(threadId, questionId);
+    const exchange: Exchange = [question, answer];
     const conversation = selectConversation(getState(), threadId);
     if (!conversation || selectMessages(getState(), threadId).some(({ status }) => status === 'streaming'))
       return;
@@ -118,7 +125,7 @@ const run =
 
     noteChange();
     if (ending.event === 'done') dispatch(finish(exchange, ending.data));
-    else dispatch(failed({ threadId, answer }));
+    else dispatch(failed({ threadId, questionId }));
     if (ending.event === 'cut' || refusal === 'offline') dispatch(requestUnanswered());
     if (!save) return;
     if (refusal === 'answer_in_progress') await dispatch(followBackend(answer));
@@ -140,13 +147,12 @@ const followBackend =
 
 /** `allowSaving` is false when the screen has shown this thread as not saved. */
 export const ask = (threadId: string, text: string, allowSaving = true): Thunk<Promise<void>> =>
-  run(newExchange(threadId, newId(), text), allowSaving);
+  run(newQuestion(threadId, newId(), text), allowSaving);
 
 /** Asks again under the same id, so that the backend replays or remakes the answer and never adds a question. */
 export const retry =
-  ({ threadId, questionId }: Message, allowSaving = true): Thunk<Promise<void>> =>
+  (answer: Message, allowSaving = true): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const question = selectMessages(getState(), threadId).find(({ id }) => id === questionId);
-    if (!question) return;
-    await dispatch(run([question, newExchange(threadId, question.id, question.text)[1]], allowSaving));
+    const question = selectQuestionOf(getState(), answer);
+    if (question) await dispatch(run(question, allowSaving));
   };

@@ -7,7 +7,7 @@ import { threadsApi } from '../api/threads';
 import { dropWhere } from '../pages';
 import { goneThreads } from '../removals';
 import { exchangeSaved } from './actions';
-import { messageKey, overlay } from './messages';
+import { emptyAnswer, messageKey, overlay } from './messages';
 
 /** A thread that has been open since the app started. None of this ever reaches the phone's storage. */
 export interface Conversation {
@@ -46,7 +46,7 @@ function dropLive(conversation: Conversation, settled: Message[]): void {
   conversation.live = conversation.live.filter((message) => !keys.has(messageKey(message)));
 }
 
-const { messages, savePrepared } = threadsApi.endpoints;
+const { threads, messages, savePrepared } = threadsApi.endpoints;
 
 export const conversationsSlice = createSlice({
   name: 'conversations',
@@ -80,10 +80,11 @@ export const conversationsSlice = createSlice({
       if (conversation) conversation.unsaved ||= !saved;
       Object.assign(answerIn(state, payload) ?? {}, details, { status: 'done' });
     },
-    failed(state, { payload }: About<{ answer: Message }>) {
+    failed(state, { payload }: AboutAnswer) {
       const conversation = state.byId[payload.threadId];
       if (!conversation) return;
-      conversation.live = overlay(conversation.live, [{ ...payload.answer, text: '', status: 'failed' }]);
+      const answer = emptyAnswer(payload.threadId, payload.questionId);
+      conversation.live = overlay(conversation.live, [{ ...answer, status: 'failed' }]);
       conversation.remote ||= !conversation.unsaved;
     },
     /** The question was not taken, or its answer is the backend's to finish (no `refusal`). */
@@ -121,6 +122,12 @@ export const conversationsSlice = createSlice({
           conversation,
           payload.messages.filter(({ status }) => status === 'done'),
         );
+      })
+      .addMatcher(threads.matchFulfilled, (state, { payload }) => {
+        // A thread opened by its address alone learns here whose it is.
+        for (const { id, profileId, matchId } of payload.threads) {
+          Object.assign(state.byId[id] ?? {}, { profileId, matchId, remote: true });
+        }
       })
       .addMatcher(messages.matchRejected, (state, { payload, meta }) => {
         const conversation = state.byId[meta.arg.originalArgs.threadId];

@@ -12,24 +12,27 @@ export function overlay(messages: Message[], newer: Message[]): Message[] {
   return [...byKey.values()];
 }
 
-/** A question, and its answer with nothing in it yet. */
-export function newExchange(threadId: string, id: string, text: string): [Message, Message] {
-  const question: Message = {
-    id,
-    threadId,
-    role: 'user',
-    text,
-    status: 'done',
-    createdAt: new Date().toISOString(),
-    questionId: null,
-    followUps: [],
-    evidence: [],
-    topic: null,
-    source: null,
-    askOnProfileId: null,
-  };
-  return [question, { ...question, role: 'assistant', text: '', status: 'streaming', questionId: id }];
-}
+export const newQuestion = (threadId: string, id: string, text: string): Message => ({
+  id,
+  threadId,
+  role: 'user',
+  text,
+  status: 'done',
+  createdAt: new Date().toISOString(),
+  questionId: null,
+  followUps: [],
+  evidence: [],
+  topic: null,
+  source: null,
+  askOnProfileId: null,
+});
+
+export const emptyAnswer = (threadId: string, questionId: string): Message => ({
+  ...newQuestion(threadId, questionId, ''),
+  role: 'assistant',
+  status: 'streaming',
+  questionId,
+});
 
 /** Stands in for the backend's title until that is known. */
 export const titleFrom = (question: string): string =>

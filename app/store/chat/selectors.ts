@@ -21,6 +21,9 @@ export const selectMessages = createSelector(
   (settled, live = []): Message[] => overlay(settled, live),
 );
 
+export const selectQuestionOf = (state: RootState, { threadId, questionId }: Message): Message | undefined =>
+  selectMessages(state, threadId).find(({ id }) => id === questionId);
+
 /** Whether the next question in this thread would be stored. */
 export const selectSaves = (state: RootState, threadId: string): boolean =>
   Boolean(state.account.user?.saveChats) && !selectConversation(state, threadId)?.unsaved;
@@ -33,8 +36,6 @@ export function selectDraftKey(state: RootState, threadId: string): string {
 }
 
 export interface ThreadSummary extends Omit<Thread, 'userId'> {
-  /** Whether the backend has it. */
-  stored: boolean;
   unsaved: boolean;
 }
 
@@ -48,9 +49,9 @@ export const selectThreadSummaries = createSelector(
       const last = shown.live.at(-1);
       if (threads[id] || !first || !last) return [];
       const title = titleFrom(first.text);
-      return [{ id, profileId, matchId, title, updatedAt: last.createdAt, stored: false, unsaved }];
+      return [{ id, profileId, matchId, title, updatedAt: last.createdAt, unsaved }];
     });
-    const stored = Object.values(threads).map((thread) => ({ ...thread, stored: true, unsaved: false }));
+    const stored = Object.values(threads).map((thread) => ({ ...thread, unsaved: false }));
     return newestFirst([...inMemory, ...stored]);
   },
 );
