@@ -1,1 +1,5 @@
-export {};
+export { followUpsFor } from './followUps';
+export type { QuestionLanguage } from './lexicons';
+export { distressReply } from './safety';
+export type { Grounds, Kind, MatchPartner, ReaderInput, Reading, Understanding } from './types';
+export { isDistress, topicOf, understand } from './understand';

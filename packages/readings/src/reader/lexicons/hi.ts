@@ -1,0 +1,3 @@
+import type { Lexicon } from './shape';
+
+export const hi: Lexicon = {};

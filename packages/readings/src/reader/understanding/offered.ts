@@ -1,0 +1,54 @@
+import { LANGUAGES, TOPICS, type LocalDate } from '@astro/contract';
+import { CATALOGS, type Catalog } from '../../catalogs';
+import type { AskedKind, ChartPoint, MatchAspect, Understanding } from '../types';
+import { NOTHING_UNDERSTOOD } from './interpret';
+import { namedSpan } from './time';
+import { fingerprint } from './tokens';
+
+type Meaning = (today: LocalDate, before: Understanding | null) => Partial<Understanding>;
+
+function meaningsIn({ answers: { questions } }: Catalog): [string, Meaning][] {
+  const each = <Key extends string>(
+    group: Partial<Record<Key, string>>,
+    meaningOf: (key: Key) => Meaning,
+  ): [string, Meaning][] =>
+    Object.entries(group).map(([key, question]) => [question as string, meaningOf(key as Key)]);
+  const sameMatter = (before: Understanding | null): Partial<Understanding> =>
+    before ? { topic: before.topic, matter: before.matter } : {};
+  return [
+    ...TOPICS.flatMap((topic) =>
+      each<AskedKind>(questions.topics[topic], (kind) => () => ({ topic, matter: topic, kind })),
+    ),
+    ...each(questions.times, (time) => (today, before) => ({
+      ...sameMatter(before),
+      kind: 'outlook',
+      span: namedSpan(time, today),
+    })),
+    [questions.caution, (_, before) => ({ ...sameMatter(before), kind: 'caution' })],
+    ...each<ChartPoint>(questions.chart, (chartPoint) => () => ({ kind: 'chart', chartPoint })),
+    ...each<MatchAspect>(questions.match, (matchAspect) => () => ({
+      topic: 'relationships',
+      matter: 'relationships',
+      kind: 'outlook',
+      matchAspect,
+    })),
+    [questions.matchTiming, () => ({ topic: 'relationships', matter: 'marriage', kind: 'when' })],
+  ];
+}
+
+const OFFERED = new Map(
+  LANGUAGES.flatMap((language) => meaningsIn(CATALOGS[language])).map(([question, meaning]) => [
+    fingerprint(question),
+    meaning,
+  ]),
+);
+
+/** A question that we offer ourselves, in any language, is known by its text and needs no lexicon. */
+export function offeredSense(
+  text: string,
+  today: LocalDate,
+  before: Understanding | null,
+): Understanding | null {
+  const meaning = OFFERED.get(fingerprint(text));
+  return meaning ? { ...NOTHING_UNDERSTOOD, ...meaning(today, before) } : null;
+}
