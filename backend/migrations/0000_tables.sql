@@ -61,8 +61,7 @@ CREATE TABLE "alert_rules" (
 CREATE TABLE "deliveries" (
 	"hit_id" uuid NOT NULL,
 	"channel" text NOT NULL,
-	"attempts" integer DEFAULT 0 NOT NULL,
-	"due_at" timestamp (3) with time zone NOT NULL,
+	"held_until" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	CONSTRAINT "deliveries_hit_id_channel_pk" PRIMARY KEY("hit_id","channel")
 );
 --> statement-breakpoint
@@ -194,7 +193,6 @@ CREATE INDEX "alert_hits_profile_id_index" ON "alert_hits" USING btree ("profile
 CREATE INDEX "alert_hits_unread" ON "alert_hits" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "alert_rules_user_id_index" ON "alert_rules" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_rules_profile_id_id_index" ON "alert_rules" USING btree ("profile_id","id");--> statement-breakpoint
-CREATE INDEX "deliveries_channel_due_at_index" ON "deliveries" USING btree ("channel","due_at");--> statement-breakpoint
 CREATE INDEX "pushes_token_index" ON "pushes" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_ask_on_profile_id_index" ON "messages" USING btree ("ask_on_profile_id");--> statement-breakpoint

@@ -6,7 +6,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   unauthorized: 'Sign in first.',
   not_found: 'There is no such record.',
   self_profile_exists: 'The account already has its own profile.',
-  self_profile_required: 'An account starts with its own profile, and keeps it until the account is deleted.',
+  self_profile_required: 'The account keeps its own profile until the account is deleted.',
   profile_limit: 'The account has as many profiles as it may.',
   match_limit: 'The account has as many matches as it may.',
   alert_limit: 'The account has as many alerts as it may.',

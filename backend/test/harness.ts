@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { runAlertsOnce } from '../src/alerts/daily';
 import { buildApp } from '../src/app';
 import { openContext, type Parts } from '../src/context';
 import { createLog } from '../src/log';
@@ -59,6 +60,8 @@ export async function startBackend({ env, now, parts, database: given }: Backend
     visitor: apiClient(apiUrl),
     signIn: (options?: SignInOptions) => signIn(apiUrl, mailbox, options),
     query,
+    /** The daily job, at the clock's time. No worker runs unless a test calls `startWorker(context)`. */
+    runAlerts: () => runAlertsOnce(context),
 
     /** The tables, the job queue's too, with a row that holds the text. */
     async tablesHolding(text: string): Promise<string[]> {

@@ -22,12 +22,29 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+/** A pool that outlives a restart of the server. */
+function createPool(connectionString: string, log: Log): pg.Pool {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, keepAlive: true });
-  // An error event with no listener ends the process. The pool listens only while a connection is idle.
-  pool.on('connect', (client) => client.on('error', () => {}));
+  const inUse = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => inUse.add(client));
+  pool.on('release', (_error, client) => inUse.delete(client));
+  // An error event with no listener would end the process. The pool listens only while a connection is idle.
   pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
+  pool.on('connect', (client) =>
+    client.on('error', () =>
+      setImmediate(() => {
+        // Drizzle never releases a connection whose `begin` failed, which would shrink the pool for good.
+        if (!inUse.has(client)) return;
+        client.release(true);
+        client.release = () => {};
+      }),
+    ),
+  );
+  return pool;
+}
 
+export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+  const pool = createPool(connectionString, log);
   await migrateAlone(pool).catch(async (error: unknown) => {
     await pool.end();
     throw error;

@@ -6,6 +6,25 @@ import type { Context } from '../context';
 import { sendRefusal } from './refusals';
 import { SECURITY_HEADERS } from './security';
 
+/** Closing waits for requests, but not for the open connections that browsers keep: those would hold it a minute. */
+function hangUpWhenDone(app: FastifyInstance): void {
+  let running = 0;
+  let closing = false;
+  const hangUp = (): void => void (closing && running === 0 && app.server.closeAllConnections());
+
+  app.server.on('request', (_request, response) => {
+    running++;
+    response.once('close', () => {
+      running--;
+      hangUp();
+    });
+  });
+  app.addHook('preClose', async () => {
+    closing = true;
+    hangUp();
+  });
+}
+
 /** A Fastify server with no routes yet, and all that they have in common. */
 export async function createServer({ log, settings }: Context): Promise<FastifyInstance> {
   const app = fastify({
@@ -33,6 +52,7 @@ export async function createServer({ log, settings }: Context): Promise<FastifyI
     done();
   });
 
+  hangUpWhenDone(app);
   await app.register(helmet, SECURITY_HEADERS);
   return app;
 }

@@ -1,4 +1,5 @@
 import { PgBoss, type Queue } from 'pg-boss';
+import type { Context } from '../context';
 import type { Database } from '../db';
 import type { Log } from '../log';
 
@@ -22,4 +23,9 @@ export async function openJobs({ forJobs }: Database, log: Log): Promise<PgBoss>
   await jobs.start();
   for (const [name, options] of Object.entries(QUEUES)) await jobs.createQueue(name, options);
   return jobs;
+}
+
+/** Asks for scheduled work ahead of its time. A failure is only logged, since the schedule makes up for it. */
+export async function sendJob({ jobs, log }: Context, queue: QueueName): Promise<void> {
+  await jobs.send(queue).catch((err: unknown) => log.warn({ err, queue }, 'a job could not be queued'));
 }

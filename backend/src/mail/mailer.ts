@@ -7,8 +7,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
-  /** The same on every attempt, so that a mailbox can drop a second copy. */
-  messageId?: string;
+  /** Gives every attempt the same Message-ID, so that a mailbox can drop a second copy. */
+  key?: string;
 }
 
 export interface Mailer {
@@ -35,9 +35,19 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
     { url: SMTP_URL, connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 20_000 },
     { from: MAIL_FROM },
   );
+  const domain = /@([^@\s>]+)>?$/.exec(MAIL_FROM ?? '')?.[1] ?? 'localhost';
   return {
     delivery: 'email',
-    send: async (mail) => void (await transport.sendMail(mail)),
+    async send({ key, ...mail }) {
+      await transport.sendMail({ ...mail, messageId: key && `<${key}@${domain}>` });
+    },
     close: () => transport.close(),
   };
+}
+
+/** Whether a failure to send was the mail server turning down the address, and if so whether for good. */
+export function refusalOfRecipient(error: unknown): 'lasting' | 'passing' | null {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  if (command !== 'RCPT TO') return null;
+  return responseCode >= 500 ? 'lasting' : 'passing';
 }

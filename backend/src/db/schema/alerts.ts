@@ -20,7 +20,7 @@ export const alertRules = pgTable(
   'alert_rules',
   {
     ...watchColumns(),
-    channels: text().$type<Channel>().array().notNull(),
+    channels: text().array().$type<Channel[]>().notNull(),
     active: boolean().notNull(),
     endsOn: date(),
     lastFiredOn: date(),
@@ -45,7 +45,7 @@ export const alertHits = pgTable(
     windowStart: date().notNull(),
     windowEnd: date().notNull(),
     read: boolean().notNull().default(false),
-    deliveredVia: text().$type<Channel>().array().notNull(),
+    deliveredVia: text().array().$type<Channel[]>().notNull(),
   },
   (table) => [
     index().on(table.userId, table.seq),
@@ -69,10 +69,10 @@ export const deliveries = pgTable(
   {
     hitId: hitKey(),
     channel: text().$type<Exclude<Channel, 'inbox'>>().notNull(),
-    attempts: integer().notNull().default(0),
-    dueAt: instant(),
+    /** No other sender takes it before this. */
+    heldUntil: instant().default(sql`'epoch'`),
   },
-  (table) => [primaryKey({ columns: [table.hitId, table.channel] }), index().on(table.channel, table.dueAt)],
+  (table) => [primaryKey({ columns: [table.hitId, table.channel] })],
 );
 
 /** The local push service's outbox, which the app collects. */
