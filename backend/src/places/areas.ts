@@ -54,9 +54,10 @@ function fitOf(text: string, keys: string[], countryCode: string, areasLeft: num
   if (areasLeft === 0) return 'none';
   // A country's code fits only partly, so that "Richmond, CA" is in California before it is in Canada.
   let fit: Fit = text === countryCode ? 'partial' : 'none';
-  for (const key of keys) {
+  for (const [at, key] of keys.entries()) {
     if (text.startsWith(key)) {
-      const rest = fitOf(text.slice(key.length).replace(/^[省県府市]/, ''), keys, countryCode, areasLeft - 1);
+      const after = text.slice(key.length).replace(/^[省県府市]/, '');
+      const rest = fitOf(after, keys.toSpliced(at, 1), countryCode, areasLeft - 1);
       if (rest === 'whole') return rest;
       if (rest === 'partial') fit = rest;
     } else if (key.startsWith(text)) fit = 'partial';

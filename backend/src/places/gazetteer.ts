@@ -10,8 +10,8 @@ export const PLACES_FILE = join(PATHS.data, 'places.tsv.br');
 /** `entry, folded name`, where an entry is twice the place's row, plus one if the name is not the place's own. */
 export const NAMES_FILE = join(PATHS.data, 'place-names.tsv.br');
 
-/** Another name must belong to a far larger place to come first: Madras is Chennai, but Salem is not Jerusalem. */
-const OTHER_NAME_WEIGHT = 0.1;
+/** Another name must belong to a far larger place to come first: Madras is Chennai, but Zaragoza is not Tijuana. */
+const OTHER_NAME_WEIGHT = 0.25;
 const EXACT_BONUS = 1e9;
 
 export interface Town {

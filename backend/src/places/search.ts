@@ -74,7 +74,7 @@ function readParts(name: string[], areas: string[][]): Hit[] {
 /** Up to ten places for what a person typed, best first: an exact name, then the larger place. */
 export function searchPlaces(query: string): Place[] {
   const [name = [], ...areas] = query
-    .split(/[,，、;(（]/)
+    .split(/[,，、;]/)
     .map(foldWords)
     .filter((words) => words.length > 0);
   const hits = areas.length > 0 ? readParts(name, areas) : readWords(name);
