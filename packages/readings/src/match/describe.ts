@@ -38,11 +38,18 @@ function describeAlignment(
     case 'manglik_eased':
       return say(match.manglikEased, nameSlots(alignment.whose, names));
     default:
-      return paragraph(
-        say(match.contacts[alignment.kind], { ...alignment, ...nameSlots(alignment.whose, names) }),
-        match.gifts[alignment.planet],
-      );
+      return say(match.contacts[alignment.kind], { ...alignment, ...nameSlots(alignment.whose, names) });
   }
+}
+
+/** What a planet brings is said once, with its strongest contact. */
+function describeAlignments(alignments: Alignment[], names: PairNames, words: Words): string[] {
+  const planets = alignments.map((alignment) => ('planet' in alignment ? alignment.planet : undefined));
+  return alignments.map((alignment, at) => {
+    const planet = planets[at];
+    const gift = planet && planets.indexOf(planet) === at && words.text.match.gifts[planet];
+    return words.paragraph(describeAlignment(alignment, names, words), gift);
+  });
 }
 
 function describeCaution(caution: Caution, names: PairNames, { text: { match }, say }: Words): string {
@@ -96,7 +103,7 @@ export function describeComparison(
       points,
       maxPoints,
     })),
-    alignments: comparison.alignments.map((alignment) => describeAlignment(alignment, names, words)),
+    alignments: describeAlignments(comparison.alignments, names, words),
     cautions: comparison.cautions.map((caution) => describeCaution(caution, names, words)),
     notes: notesOn(comparison, names, words),
   };
