@@ -11,8 +11,6 @@ const DATE_STYLES = {
   day: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Wed */
   weekday: { weekday: 'short' },
-  /** 6 */
-  dayOfMonth: { day: 'numeric' },
   /** Jan 2027 */
   month: { month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

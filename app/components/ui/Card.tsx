@@ -27,12 +27,13 @@ export function Card({ variant = 'plain', style, children, ...props }: CardProps
 
 interface SectionProps {
   title: string;
+  lead?: string;
   /** A small control opposite the title. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps): ReactElement {
+export function Section({ title, lead, action, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.sectionHead}>
@@ -41,6 +42,11 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         </Text>
         {action}
       </View>
+      {lead ? (
+        <Text variant="small" tone="muted" style={styles.lead}>
+          {lead}
+        </Text>
+      ) : null}
       {children}
     </View>
   );
@@ -62,5 +68,6 @@ const styles = StyleSheet.create({
   feature: { backgroundColor: colors.clear, overflow: 'hidden' },
   section: { gap: space.md },
   sectionHead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  lead: { marginTop: -space.sm },
   sectionTitle: { flex: 1 },
 });

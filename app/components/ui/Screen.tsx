@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,11 +9,17 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme';
+import { useCalmMotion } from './motion';
 import { NightSky } from './NightSky';
 import { PullToRefresh } from './PullToRefresh';
 
 /** Set inside the tabs, whose bar already keeps clear of the home bar and whose header shows the account. */
 export const TabsContext = createContext<{ accountName: string } | null>(null);
+
+const RevealContext = createContext<(view: View | null) => void>(() => undefined);
+
+/** Scrolls a view to the top of the screen, so that what unfolds under it is clear of the keyboard. */
+export const useReveal = (): ((view: View | null) => void) => use(RevealContext);
 
 interface ScreenProps {
   /** Stays above the content: a `TabHeader` or a `BackHeader`. */
@@ -23,7 +29,6 @@ interface ScreenProps {
   /** False for content that scrolls itself, such as a list; it then gets no padding either. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -34,7 +39,6 @@ export function Screen({
   footer,
   scroll = true,
   onRefresh,
-  scrollRef,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -45,6 +49,17 @@ export function Screen({
     paddingLeft: left,
     paddingRight: right,
   };
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const animated = !useCalmMotion();
+
+  function reveal(view: View | null): void {
+    if (!content.current) return;
+    view?.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: y - space.lg, animated }),
+    );
+  }
+
   return (
     <View style={[styles.page, clear]}>
       <NightSky />
@@ -53,13 +68,15 @@ export function Screen({
         <View role="main" style={styles.fill}>
           {scroll ? (
             <ScrollView
-              ref={scrollRef}
+              ref={scroller}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              contentContainerStyle={[styles.content, contentStyle]}
+              contentContainerStyle={styles.grow}
             >
-              {children}
+              <View ref={content} style={[styles.content, contentStyle]}>
+                <RevealContext value={reveal}>{children}</RevealContext>
+              </View>
             </ScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
@@ -74,6 +91,7 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  grow: { flexGrow: 1 },
   fill: { flex: 1 },
   content: {
     flexGrow: 1,

@@ -1,1 +1,50 @@
-export const profile = {};
+export const profile = {
+  welcomeTitle: 'Begin with your birth',
+  welcomeLead: 'The date, time and place fix your chart. You enter them once.',
+  signOut: 'Sign out',
+  newTitle: 'Add a profile',
+  newLead: 'Each person gets a chart and a daily outlook of their own.',
+  editTitle: 'Birth details',
+
+  name: 'Name',
+  relation: 'Relation',
+  relations: {
+    self: 'Me',
+    partner: 'Partner',
+    parent: 'Parent',
+    child: 'Child',
+    sibling: 'Sibling',
+    friend: 'Friend',
+    other: 'Other',
+  },
+  birthDate: 'Birth date',
+  birthTime: 'Birth time',
+  timeUnknown: 'Time unknown',
+  timeUnknownHint: 'The chart is cast for noon, without an ascendant or houses.',
+  gender: 'Gender (optional)',
+  genders: { female: 'Female', male: 'Male', other: 'Other' },
+
+  place: 'Birthplace',
+  placePlaceholder: 'Town or city',
+  searching: 'Searching…',
+  noPlaces: 'No place by that name. Try the nearest larger town: a few kilometres barely change a chart.',
+
+  // The birthplace's distance from UTC. {offset} is like UTC+05:30.
+  offsetUsed: 'Clock offset: {offset}',
+  changeOffset: 'Change',
+  offset: 'UTC offset',
+  offsetHint: 'Only if the birth record used another clock. For example +05:30 or -03:00.',
+  resetOffset: 'Use the offset of the birthplace',
+  repeated: 'The clocks went back that day, so this time happened twice. Which one is meant?',
+  skipped: 'The clocks went forward that day, so this time never showed. Which clock was it read from?',
+  beforeChange: 'Before the change ({offset})',
+  afterChange: 'After the change ({offset})',
+
+  saveSelf: 'See my outlook',
+  casting: 'Casting the chart…',
+  // Asked on leaving a form with unsaved changes.
+  discardTitle: 'Discard these details?',
+  discardText: 'What you typed has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+};

@@ -1,0 +1,72 @@
+import type { SphereOutlook } from '@astro/contract';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SphereRing } from '@/components/astro/ConditionRing';
+import { Badge, Rise, Text, Touchable } from '@/components/ui';
+import { useI18n } from '@/i18n';
+import { colors, radius, space, tint } from '@/theme';
+
+function SphereTile({ sphere: { key, colour, prevColour } }: { sphere: SphereOutlook }): ReactElement {
+  const { t, names } = useI18n();
+  const changed = colour !== prevColour;
+  return (
+    <Touchable
+      testID={`sphere-${key}`}
+      label={[names.spheres[key], names.conditions[colour], ...(changed ? [t('today.changed')] : [])].join(
+        ', ',
+      )}
+      onPress={() => router.push({ pathname: '/sphere/[key]', params: { key } })}
+      style={styles.tile}
+    >
+      <LinearGradient
+        colors={[tint(colors[colour], 0), tint(colors[colour], 0.13)]}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <Text variant="strong">{names.spheres[key]}</Text>
+      <View style={styles.foot}>
+        <View style={styles.condition}>
+          <Text variant="smallStrong" tone={colour}>
+            {names.conditions[colour]}
+          </Text>
+          {changed && <Badge label={t('today.changed')} tone="lavender" />}
+        </View>
+        <SphereRing sphere={key} colour={colour} size={40} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function SphereGrid({ spheres }: { spheres: SphereOutlook[] }): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {spheres.map((sphere, index) => (
+        <Rise key={sphere.key} order={Math.floor(index / 2)} style={styles.cell}>
+          <SphereTile sphere={sphere} />
+        </Rise>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, marginVertical: space.sm },
+  cell: { flexBasis: '40%', flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: space.md,
+    paddingLeft: space.lg,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderTopColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+  foot: { flexDirection: 'row', gap: space.xs },
+  condition: { flex: 1, gap: 2 },
+});
