@@ -8,6 +8,7 @@ import {
   type SphereReading,
 } from '@astro/jyotish';
 import { causeOf, describeFinding, inTurn, plainReason, saySpan, toneOf } from '../findings';
+import { followUpsFor } from '../reader/followUps';
 import type { Words } from '../words';
 import { stepsFor } from './actions';
 import { evidenceFrom } from './choice';
@@ -56,11 +57,11 @@ function bestDaysOf(best: Span | null, words: Words): string {
   return best.to === words.today ? questions.best.today : words.say(questions.best.now, { date: best.to });
 }
 
-function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, closing: string[]): Prepared {
-  const { stage, words } = occasion;
+function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion): Prepared {
+  const { forecast, stage, words } = occasion;
   const { sphere, findings } = reading;
   const question = questionsAbout(sphere, stage, words)[kind];
-  const { questions } = words.text;
+  const { questions, answers } = words.text;
   const ahead = lookAhead(sphere, occasion);
   const against = findings.find(
     (other) =>
@@ -86,14 +87,17 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
     stepsFor(finding, reading, stage, words)
       .map((step) => `- ${step}`)
       .join('\n'),
-    ...closing,
-  ].join('\n\n');
+    !forecast.chart.birth.timeKnown && answers.required.unknownTime,
+    sphere === 'health' && answers.required.health,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
   const evidence = evidenceFrom([finding, ...(against ? [against] : []), ...findings]);
   return {
     question,
     answer: {
       text,
-      followUps: [questionsAbout(sphere, stage, words).ask],
+      followUps: followUpsFor(sphere, stage, words, [question]),
       evidence: evidence.map((each) => ({ text: describeFinding(each, words) })),
       topic: sphere,
     },
@@ -103,6 +107,6 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion, c
 /** "On your mind": four questions, each with its answer. */
 export function prepareQuestions(readings: SphereReading[], occasion: Occasion): Prepared[] {
   return promptsFrom(readings, occasion.day).map((prompt, place) =>
-    prepare(prompt, inTurn<Kind>(KINDS[toneOf(prompt.finding)], occasion.day + place), occasion, []),
+    prepare(prompt, inTurn<Kind>(KINDS[toneOf(prompt.finding)], occasion.day + place), occasion),
   );
 }

@@ -12,7 +12,7 @@ export const questions = {
     },
     relationships: {
       ask: 'How do my relationships look today?',
-      whether: 'Is this a good time to open my heart?',
+      whether: 'Is this a good time to deepen a relationship?',
       how: 'How can I grow closer to someone I love?',
       why: 'Why do my relationships take more effort lately?',
       when: 'When will my relationships feel easier?',
@@ -29,7 +29,7 @@ export const questions = {
       whether: 'Is this a good time to start a healthy habit?',
       how: 'How can I keep my energy up?',
       why: 'Why is my energy lower lately?',
-      when: 'When will I feel more rested?',
+      when: 'When will my energy pick up?',
     },
     family: {
       ask: 'How does my family life look today?',
@@ -48,23 +48,23 @@ export const questions = {
     investment: {
       ask: 'How does today look for my investments?',
       whether: 'Is this a good time to plan my investments?',
-      how: 'How can I plan well for the long term?',
+      how: 'How can I invest more thoughtfully?',
       why: 'Why do I feel unsure about investing?',
       when: 'When will investment decisions feel clearer?',
     },
     sudden_events: {
       ask: 'Should I expect any sudden events today?',
-      whether: 'Is this a good time to welcome a change?',
+      whether: 'Is this a good time to welcome a sudden change?',
       how: 'How can I make the most of surprises?',
-      why: 'Why do my plans keep changing?',
-      when: 'When will life feel more predictable?',
+      why: 'Why do unexpected things upset my plans?',
+      when: 'When will there be fewer surprises?',
     },
   },
   // From 65, these replace the career questions, and assume no job.
   elderCareer: {
     ask: 'How does today look for my work and projects?',
     whether: 'Is this a good time to take on a project?',
-    how: 'How can I put my experience to good use?',
+    how: 'How can I put my experience to work?',
     why: 'Why do my projects feel slow?',
     when: 'When will my projects start moving again?',
   },
