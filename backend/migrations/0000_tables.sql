@@ -85,8 +85,11 @@ CREATE TABLE "messages" (
 	"topic" text,
 	"source" text,
 	"ask_on_profile_id" uuid,
+	"attempt" uuid,
+	"alive_until" timestamp with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "messages_question_id_unique" UNIQUE("question_id")
+	CONSTRAINT "messages_question_id_unique" UNIQUE("question_id"),
+	CONSTRAINT "messages_attempt_unique" UNIQUE("attempt")
 );
 --> statement-breakpoint
 CREATE TABLE "threads" (
@@ -196,6 +199,7 @@ CREATE INDEX "alert_rules_profile_id_id_index" ON "alert_rules" USING btree ("pr
 CREATE INDEX "pushes_token_index" ON "pushes" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_ask_on_profile_id_index" ON "messages" USING btree ("ask_on_profile_id");--> statement-breakpoint
+CREATE INDEX "messages_running_index" ON "messages" USING btree ("thread_id") WHERE "messages"."status" = 'streaming';--> statement-breakpoint
 CREATE INDEX "threads_user_id_updated_at_id_index" ON "threads" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "threads_profile_id_updated_at_id_index" ON "threads" USING btree ("profile_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "threads_match_id_index" ON "threads" USING btree ("match_id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import type { User } from '@astro/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db';
 import { users, type UserRow } from '../db/schema';
@@ -33,6 +33,7 @@ export function updateUser(db: Db, id: string, changes: UserChanges): Promise<Us
   return db.transaction(async (tx) => {
     // A token stands for a phone, which must not get the pushes of whoever used it before.
     if (changes.pushToken) {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${changes.pushToken}))`);
       await tx
         .update(users)
         .set({ pushToken: null })

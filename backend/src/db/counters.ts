@@ -11,34 +11,46 @@ export interface Allowance {
   expiresAt: Instant;
   /** Deletes the counter with the account. */
   userId?: string;
+  /** The least time from the end of one period to the end of the next. */
+  shortestMs?: number;
 }
 
 /** What an upsert sets, to count one more in a running period or to begin the next. */
 export function countOneMore(
   table: { count: PgColumn; expiresAt: PgColumn },
   expired: SQL,
+  nextExpiry: SQL = sql`excluded.expires_at`,
 ): { count: SQL; expiresAt: SQL } {
   return {
     count: sql`case when ${expired} then 1 else ${table.count} + 1 end`,
-    expiresAt: sql`case when ${expired} then excluded.expires_at else ${table.expiresAt} end`,
+    expiresAt: sql`case when ${expired} then ${nextExpiry} else ${table.expiresAt} end`,
   };
 }
 
 /** Uses one, in one statement, so that it is exact across processes. Gives what remains, or null if none did. */
 export async function takeOne(db: Db, allowance: Allowance, now: Instant): Promise<number | null> {
-  const { key, limit, expiresAt, userId } = allowance;
+  const { key, limit, expiresAt, userId, shortestMs = 0 } = allowance;
   if (limit < 1) return null;
   const expired = sql`${counters.expiresAt} <= ${new Date(now).toISOString()}`;
+  const nextExpiry = sql`greatest(excluded.expires_at, ${counters.expiresAt} + ${shortestMs} * interval '1 ms')`;
   const [taken] = await db
     .insert(counters)
     .values({ key, userId, count: 1, expiresAt: new Date(expiresAt) })
     .onConflictDoUpdate({
       target: counters.key,
-      set: countOneMore(counters, expired),
+      set: countOneMore(counters, expired, nextExpiry),
       setWhere: sql`${expired} or ${counters.count} < ${limit}`,
     })
     .returning({ count: counters.count });
   return taken ? limit - taken.count : null;
+}
+
+export async function usedOf(db: Db, key: string, now: Instant): Promise<number> {
+  const [running] = await db
+    .select({ count: counters.count })
+    .from(counters)
+    .where(and(eq(counters.key, key), gt(counters.expiresAt, new Date(now))));
+  return running?.count ?? 0;
 }
 
 export async function giveBack(db: Db, key: string): Promise<void> {

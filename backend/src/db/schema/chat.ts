@@ -1,5 +1,6 @@
 import type { AnswerSource, Evidence, Message, Topic } from '@astro/contract';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from './accounts';
 import { CASCADE, instant, sequence } from './columns';
 import { matches } from './matches';
@@ -21,6 +22,7 @@ export const threads = pgTable(
     index().on(table.matchId),
   ],
 );
+export type ThreadRow = typeof threads.$inferSelect;
 
 export const messages = pgTable(
   'messages',
@@ -39,7 +41,17 @@ export const messages = pgTable(
     topic: text().$type<Topic>(),
     source: text().$type<AnswerSource>(),
     askOnProfileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    /** While an answer runs: which try at it this is, and until when its process vouches for it. */
+    attempt: uuid().unique('messages_attempt_unique'),
+    aliveUntil: timestamp({ withTimezone: true }),
     createdAt: instant(),
   },
-  (table) => [index().on(table.threadId, table.seq), index().on(table.askOnProfileId)],
+  (table) => [
+    index().on(table.threadId, table.seq),
+    index().on(table.askOnProfileId),
+    index('messages_running_index')
+      .on(table.threadId)
+      .where(sql`${table.status} = 'streaming'`),
+  ],
 );
+export type MessageRow = typeof messages.$inferSelect;

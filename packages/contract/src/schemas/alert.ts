@@ -14,7 +14,7 @@ export const alertInputSchema = z.object({
   customText: customTextSchema.nullish(),
   channels: z.array(channelSchema).min(1, 'required').max(CHANNELS.length, 'too_many'),
   active: z.boolean().optional(),
-  endsOn: typedDate.nullish(),
+  endsOn: typedDate.refine((date) => date >= LIMITS.earliestBirthDate, 'too_early').nullish(),
 });
 export type AlertInput = z.output<typeof alertInputSchema>;
 
