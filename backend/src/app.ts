@@ -4,6 +4,7 @@ import { alertRoutes } from './alerts/routes';
 import { accountRoutes } from './auth/account-routes';
 import { requireSession } from './auth/authenticate';
 import { signInRoutes } from './auth/sign-in-routes';
+import { chatRoutes } from './chat/routes';
 import type { Context } from './context';
 import { ApiError } from './errors';
 import type { Api, Routes } from './http/routes';
@@ -24,6 +25,7 @@ const SIGNED_IN_ROUTES: Routes[] = [
   placeRoutes,
   profileRoutes,
   outlookRoutes,
+  chatRoutes,
   alertRoutes,
 ];
 

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Instant } from '@astro/contract';
 import type { PgBoss } from 'pg-boss';
 import { localPushSender, type PushSender } from './alerts/push';
+import { createAnswerer, type Answerer } from './chat/answerers';
 import { openDatabase, type Db } from './db';
 import { openJobs } from './jobs/queues';
 import { createLog, type Log } from './log';
@@ -24,6 +25,7 @@ export interface Parts {
   log: Log;
   mailer: Mailer;
   pushSender: PushSender;
+  answerer: Answerer;
 }
 
 /** All that routes and jobs work with. */
@@ -51,6 +53,7 @@ export async function openContext(settings: Settings, parts: Partial<Parts> = {}
     log,
     mailer,
     pushSender: parts.pushSender ?? localPushSender(db),
+    answerer: parts.answerer ?? createAnswerer(settings),
     db,
     jobs,
     events: new EventEmitter(),
