@@ -19,6 +19,10 @@ const ACCOUNT_ROUTES = [
   'profile/[id]',
   'chat/[id]',
   'settings',
+  'match/new',
+  'match/[id]',
+  'alert/[id]',
+  'hit/[id]',
 ];
 
 /** A phone reads its fonts from the disk behind the splash screen. A browser draws at once and swaps them in. */

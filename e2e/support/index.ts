@@ -1,0 +1,4 @@
+export { accessFaults } from './axe';
+export { setUpSite } from './site';
+export * from './steps';
+export * from './profile';
