@@ -9,6 +9,6 @@ export function apiUrl(): string {
   if (typeof extra?.apiUrl === 'string' && extra.apiUrl) return extra.apiUrl.replace(/\/+$/, '');
   if (Platform.OS === 'web') return `${window.location.origin}/api`;
   // In Expo Go the backend runs on the computer that serves the bundle.
-  const host = hostUri?.replace(/:\d+.*$/, '') ?? 'localhost';
+  const host = hostUri?.replace(/:\d+(\/.*)?$/, '') ?? 'localhost';
   return `http://${host}:${extra?.apiPort ?? DEFAULT_PORT}/api`;
 }

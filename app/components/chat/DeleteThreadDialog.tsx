@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Banner, Dialog } from '@/components/ui';
+import { DeleteDialog } from '@/components/shell/DeleteDialog';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useI18n } from '@/i18n';
-import { failureOf } from '@/services/failure';
 import { useDeleteThreadMutation } from '@/store/api';
 import { discarded } from '@/store/chat/conversations';
 import type { ThreadSummary } from '@/store/chat/selectors';
@@ -16,26 +15,17 @@ export function DeleteThreadDialog({
 }): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
-  const [deleteThread, { isLoading, error }] = useDeleteThreadMutation();
-
-  async function confirm(): Promise<void> {
-    if (thread.unsaved) dispatch(discarded(thread.id));
-    else if ((await deleteThread(thread.id)).error) return;
-    onClose();
-  }
-
+  const [deleteThread] = useDeleteThreadMutation();
   return (
-    <Dialog
-      visible
-      destructive
+    <DeleteDialog
       title={t('chat.deleteTitle')}
       message={t('chat.deleteText', { title: thread.title })}
-      confirmLabel={t('common.delete')}
-      busy={isLoading}
-      onConfirm={confirm}
-      onCancel={onClose}
-    >
-      {error ? <Banner kind="error" text={t(`errors.${failureOf(error).code}`)} /> : null}
-    </Dialog>
+      remove={async () => {
+        if (!thread.unsaved) return deleteThread(thread.id);
+        dispatch(discarded(thread.id));
+        return {};
+      }}
+      onClose={onClose}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '@/components/shell/banners';
 import { Banner, Text } from '@/components/ui';
 import { useOnline } from '@/hooks';
 import { useAppSelector } from '@/hooks/useStore';
@@ -19,7 +20,7 @@ export function Notices({ refusal }: { refusal: FailureCode | null }): ReactElem
   return (
     <View style={styles.notices}>
       {!online ? (
-        <Banner kind="offline" text={t('common.offline')} />
+        <OfflineBanner />
       ) : refusal ? (
         <Banner kind="warning" text={t(`errors.${refusal}`)} />
       ) : (

@@ -2,7 +2,8 @@ import type { Profile } from '@astro/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, EmptyState, ErrorState, Text, Waiting } from '@/components/ui';
+import { OfflineBanner } from '@/components/shell/banners';
+import { Button, EmptyState, ErrorState, Text, Waiting } from '@/components/ui';
 import { useOnline, useOpenChat, useThreads } from '@/hooks';
 import { useI18n } from '@/i18n';
 import type { ThreadSummary } from '@/store/chat/selectors';
@@ -36,7 +37,7 @@ export function ThreadList({ profile }: { profile: Profile }): ReactElement {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.head}>
-            {!online && <Banner kind="offline" text={t('common.offline')} />}
+            <OfflineBanner />
             <View style={styles.titles}>
               <Text variant="title" heading={1}>
                 {t('chat.title')}

@@ -23,9 +23,10 @@ export const threadsApi = api.injectEndpoints({
       responseSchema: messageListSchema,
       providesTags: (_page, _error, { threadId }) => [{ type: 'Messages', id: threadId }],
     }),
-    savePrepared: build.mutation<Thread, PreparedThread & { threadId: string }>({
+    // Null when saving has been turned off on another device.
+    savePrepared: build.mutation<Thread | null, PreparedThread & { threadId: string }>({
       query: ({ threadId, ...body }) => ({ path: `/threads/${threadId}`, method: 'PUT', body }),
-      responseSchema: threadSchema,
+      responseSchema: threadSchema.nullable(),
     }),
     deleteThread: build.mutation<null, string>({
       queryFn: (id, _context, _options, send) => removeRecord(`/threads/${id}`, send),

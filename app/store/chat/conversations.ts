@@ -109,9 +109,9 @@ export const conversationsSlice = createSlice({
         conversation.remote = true;
         dropLive(conversation, payload.messages);
       })
-      .addMatcher(savePrepared.matchFulfilled, (state, { payload }) => {
-        const conversation = state.byId[payload.id];
-        if (conversation) conversation.remote = true;
+      .addMatcher(savePrepared.matchFulfilled, (state, { payload, meta }) => {
+        const conversation = state.byId[meta.arg.originalArgs.threadId];
+        if (conversation) conversation[payload ? 'remote' : 'unsaved'] = true;
       })
       .addMatcher(messages.matchFulfilled, (state, { payload, meta }) => {
         const conversation = state.byId[meta.arg.originalArgs.threadId];

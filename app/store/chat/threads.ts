@@ -89,7 +89,7 @@ export const threadsSlice = createSlice({
         if (failureOf(payload).code === 'not_found') forget(state, meta.arg.originalArgs.threadId);
       })
       .addMatcher(savePrepared.matchFulfilled, (state, { payload }) => {
-        state.byId[payload.id] = payload;
+        if (payload) state.byId[payload.id] = payload;
       })
       .addMatcher(clearHistory.matchFulfilled, (state) => {
         state.byId = {};
