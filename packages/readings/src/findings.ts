@@ -90,6 +90,12 @@ export function describeFinding(finding: Finding, words: Words): string {
     causeOf(finding, words),
     points !== null && words.say(findings.points, { points }),
   );
+  return withDates(text, finding, words);
+}
+
+/** A sentence about a finding, with the days on which it holds. */
+export function withDates(text: string, finding: Finding, words: Words): string {
+  const { findings } = words.text;
   const isRunning = finding.from < words.today && words.today <= finding.to;
   return isRunning
     ? words.say(findings.dated.running, { text, date: finding.to })

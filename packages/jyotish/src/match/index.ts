@@ -1,2 +1,3 @@
 export { compareCharts } from './compare';
 export * from './types';
+export { manglikOf } from './manglik';

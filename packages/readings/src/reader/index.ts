@@ -3,3 +3,4 @@ export type { QuestionLanguage } from './lexicons';
 export { distressReply } from './safety';
 export type { Grounds, Kind, MatchPartner, ReaderInput, Reading, Understanding } from './types';
 export { isDistress, topicOf, understand } from './understand';
+export { evidenceFor, readQuestion } from './readQuestion';

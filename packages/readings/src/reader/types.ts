@@ -99,6 +99,7 @@ export interface Understanding extends TimeMeant {
   unpredictable: Unpredictable | null;
   /** Whether health comes up at all, even where another sphere is the topic. */
   touchesHealth: boolean;
+  wantsRemedy: boolean;
 }
 
 export interface MatchPartner {

@@ -104,6 +104,7 @@ export const en: Lexicon = {
       what (will|is going to) happen, (what is|what s|whats) (coming|ahead|next|happening|going on), look[s|ing] like, horoscope:1`,
     will: 'will:1, would:1, (am i|is it|are we|is he|is she) going to:1, chance[s]:1, likely:1, is there:1, are there:1, does (he|she|my):1, do i have:1, possib*:1, gonna:1, ever:1',
   },
+  remedy: 'remed*, upay*, upaay, gemstone[s], stone, mantra[s], puja, pooja',
   time: {
     now: 'now, currently, these days, at the moment, lately',
     today: 'today[s], tonight, this (morning|afternoon|evening), my day:1, 2day',

@@ -72,6 +72,8 @@ export interface Lexicon {
   matter?: Group<Matter>;
   /** `caution` asks for the hard times, `worry` whether a feared thing will happen, `outlook` how things are going. */
   kind?: Group<AskedKind>;
+  /** Gemstones, mantras and rites. List them under the kind `what_to_do` as well. */
+  remedy?: Terms;
   time?: Group<NamedTime | CountedTime>;
   /** Further spellings and inflections, January first. */
   months?: Terms[];

@@ -18,6 +18,7 @@ export const NOTHING_UNDERSTOOD: Understanding = {
   koota: null,
   unpredictable: null,
   touchesHealth: false,
+  wantsRemedy: false,
 };
 
 const KIN: Record<Kin, [Relation, Gender | null]> = {
@@ -87,6 +88,7 @@ function literalSense(text: string, scan: Scan, today: LocalDate): Understanding
     house: HOUSES.find((house) => house === hitsOf(scan, 'house')[0]?.count) ?? null,
     matchAspect: strongest(scan, 'match'),
     koota: strongest(scan, 'koota'),
+    wantsRemedy: hitsOf(scan, 'remedy').length > 0,
     unpredictable: strongest(scan, 'unpredictable'),
     touchesHealth: hitsOf(scan, 'matter').some(
       ({ key, weight }) => weight > 1 && MATTERS[key as Matter] === 'health',
