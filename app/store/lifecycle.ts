@@ -2,6 +2,8 @@ import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { watchConnection } from '@/services/connectivity';
+import { forgetSharedImages } from '@/services/image';
+import { notifier } from '@/services/push/notifier';
 import type { AppStore, RootState } from '.';
 import { selectStatus } from './account';
 import { matchesLost, requestUnanswered, signedOut } from './actions';
@@ -95,6 +97,8 @@ function followBackend(store: AppStore): Stop {
     () => foreground.remove(),
     on(requestUnanswered.match, connection.check),
     on(signedOut.match, () => dispatch(api.util.resetApiState())),
+    on(signedOut.match, forgetSharedImages),
+    on(signedOut.match, notifier.dismissAll),
     on(accountApi.endpoints.signIn.matchFulfilled, catchUp),
     on(profilesApi.endpoints.deleteProfile.matchFulfilled, () => dispatch(refreshLists())),
   ];

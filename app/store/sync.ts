@@ -73,10 +73,13 @@ export const refreshAccount = (): Thunk<Promise<void>> => async (dispatch) => {
   ]);
 };
 
+export const refreshInbox = (): Thunk<void> => (dispatch) =>
+  void dispatch(alertsApi.endpoints.inbox.initiate({}, ONCE));
+
 /** Reads the first page of each list, so that all of them can be opened offline. */
 export const refreshLists = (): Thunk<void> => (dispatch) => {
   dispatch(threadsApi.endpoints.threads.initiate({}, ONCE));
   dispatch(matchesApi.endpoints.matches.initiate({}, ONCE));
   dispatch(alertsApi.endpoints.alerts.initiate(undefined, ONCE));
-  dispatch(alertsApi.endpoints.inbox.initiate({}, ONCE));
+  dispatch(refreshInbox());
 };

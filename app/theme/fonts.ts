@@ -100,3 +100,8 @@ export function useFontFamily(face: Face, scripts: Script[]): string | undefined
   }, [wanted]);
   return useSyncExternalStore(subscribe, () => familyFor(fonts));
 }
+
+/** Resolves when every font asked for so far has arrived or failed, so that a picture of the text can be taken. */
+export async function fontsSettled(): Promise<void> {
+  await Promise.all(requests.values());
+}

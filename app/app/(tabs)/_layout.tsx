@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { PushReceiver } from '@/components/alerts/PushReceiver';
 import { TabBar } from '@/components/shell/TabBar';
 import { TabsContext } from '@/components/ui';
 import { useProfiles } from '@/hooks';
@@ -9,6 +10,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <TabsContext value={{ accountName }}>
       <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />
+      <PushReceiver />
     </TabsContext>
   );
 }

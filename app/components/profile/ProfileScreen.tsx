@@ -1,8 +1,7 @@
 import type { Profile } from '@astro/contract';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState, type ReactElement } from 'react';
-import { BackHeader, Dialog, goBack, Screen, Text } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
+import { BackHeader, goBack, Screen, Text } from '@/components/ui';
 import { useI18n } from '@/i18n';
 import { ProfileForm, type ProfileFormProps } from './ProfileForm';
 
@@ -12,18 +11,11 @@ export function ProfileScreen({
   onSaved,
 }: Pick<ProfileFormProps, 'profile' | 'onSaved'>): ReactElement {
   const { t } = useI18n();
-  const navigation = useNavigation();
-  const saved = useRef(false);
   const [unsaved, setUnsaved] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    if (saved.current) navigation.dispatch(action);
-    else setLeaving(action);
-  });
+  const guard = useLeaveGuard(unsaved);
 
   function finish(result: Profile): void {
-    saved.current = true;
+    guard.release();
     onSaved?.(result);
     goBack();
   }
@@ -32,19 +24,7 @@ export function ProfileScreen({
     <Screen header={<BackHeader title={t(profile ? 'profile.editTitle' : 'profile.newTitle')} />}>
       {!profile && <Text tone="muted">{t('profile.newLead')}</Text>}
       <ProfileForm profile={profile} onEdit={setUnsaved} onSaved={finish} />
-      <Dialog
-        visible={leaving !== null}
-        title={t('profile.discardTitle')}
-        message={t('profile.discardText')}
-        confirmLabel={t('profile.discard')}
-        cancelLabel={t('profile.keepEditing')}
-        destructive
-        onConfirm={() => {
-          setLeaving(null);
-          if (leaving) navigation.dispatch(leaving);
-        }}
-        onCancel={() => setLeaving(null)}
-      />
+      {guard.dialog}
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function Choices<T>({ label, options, value, onChange, disabled }: Choice
     <View role="radiogroup" aria-label={label} style={styles.choices}>
       {options.map((option) => (
         <Pill
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           selected={option.value === value}
