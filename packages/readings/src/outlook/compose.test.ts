@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, LANGUAGES, outlookSchema, SPHERES } from '@astro/contract';
-import { castChart, forecastFor, periodsOn, readSphere, transitsOn } from '@astro/jyotish';
+import { castChart, colourOn, forecastFor, periodsOn, readSphere, transitsOn } from '@astro/jyotish';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anyBirth, birthAt } from '../../../jyotish/test/births';
@@ -86,6 +86,24 @@ describe('any outlook', () => {
       }
     }, 25),
   );
+});
+
+test('a promised turn for the better starts three green days', () => {
+  let promises = 0;
+  forAny((given) => {
+    const forecast = forecastFor(castChart(given.birth), given.zone);
+    for (const { text, topic } of outlooksOf(given)[0].mindAnswers) {
+      const [, day, year = given.date.slice(0, 4)] =
+        /turn for the better on (\d+ \w+)( \d+)?/.exec(text) ?? [];
+      if (!day) continue;
+      promises++;
+      const from = new Date(`${day} ${year} UTC`).toISOString().slice(0, 10);
+      expect([0, 1, 2].map((offset) => colourOn(forecast, topic, addDays(from, offset)))).toEqual(
+        Array(3).fill('green'),
+      );
+    }
+  });
+  expect(promises).toBeGreaterThan(0);
 });
 
 describe('from day to day', () => {

@@ -1,4 +1,4 @@
-import { addDays, type Colour, type MindAnswer, type Span, type Sphere } from '@astro/contract';
+import { addDays, daysBetween, type Colour, type MindAnswer, type Span, type Sphere } from '@astro/contract';
 import {
   colourHoldsUntil,
   nextGreenRun,
@@ -23,6 +23,8 @@ export interface Prepared {
 
 /** The catalogs call it "the next two weeks". */
 const DAYS_AHEAD = 14;
+const LASTING_DAYS = 3;
+const FURTHEST_DAYS = 180;
 const KINDS = { helps: ['whether', 'how'], hinders: ['why', 'when'] } as const;
 type Kind = (typeof KINDS)[keyof typeof KINDS][number];
 
@@ -43,11 +45,23 @@ function lookAhead(sphere: Sphere, { forecast, date }: Occasion): Ahead {
   };
 }
 
-function openingOf(kind: Kind, finding: Finding, { colour, best }: Ahead, words: Words): string {
-  const { openings } = words.text.questions;
+/** The first green run that lasts: one good day among many mixed ones is no turn for the better. */
+function lastingRun(next: Span | null, sphere: Sphere, { forecast, date }: Occasion): Span | null {
+  let run = next;
+  while (run && daysBetween(run.from, run.to) + 1 < LASTING_DAYS) {
+    if (daysBetween(date, run.to) > FURTHEST_DAYS) return null;
+    run = nextGreenRun(forecast, sphere, addDays(run.to, 1));
+  }
+  return run;
+}
+
+function openingOf(kind: Kind, finding: Finding, { colour, best }: Ahead, occasion: Occasion): string {
+  const { say, text } = occasion.words;
+  const { openings } = text.questions;
   if (kind === 'whether') return openings.whether[colour];
-  if (kind === 'when') return best ? words.say(openings.when, { date: best.from }) : openings.whenFar;
-  return words.say(openings[kind], { planet: finding.planet, date: finding.to });
+  if (kind !== 'when') return say(openings[kind], { planet: finding.planet, date: finding.to });
+  const turn = lastingRun(best, finding.sphere, occasion);
+  return turn ? say(openings.when, { date: turn.from }) : openings.whenFar;
 }
 
 function bestDaysOf(best: Span | null, words: Words): string {
@@ -77,7 +91,7 @@ function prepare({ finding, reading }: Prompt, kind: Kind, occasion: Occasion): 
   );
 
   const text = [
-    `**${openingOf(kind, finding, ahead, words)}**`,
+    `**${openingOf(kind, finding, ahead, occasion)}**`,
     why,
     words.paragraph(
       bestDaysOf(ahead.best, words),

@@ -77,7 +77,7 @@ export const questions = {
     },
     how: 'Start with the two steps below, while you have the support of {planet}, until {date}.',
     why: 'Your chart points to {planet}, whose pressure here is temporary and lasts until {date}.',
-    // Here {date} is the next favourable day.
+    // Here {date} is the first of several favourable days.
     when: 'Your chart shows a clear turn for the better on {date}.',
     whenFar: 'Expect it to ease gradually, rather than on one date.',
   },
