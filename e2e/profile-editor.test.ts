@@ -56,16 +56,18 @@ test('the offset can be typed, as for a birth on Bombay time', async () => {
 test('errors show under their fields, and what was typed stays', async () => {
   const { page } = await onboarding();
   await textbox(page, 'Day').pressSequentially('3');
-  // The cursor moves on by itself, through 31 February 1990.
-  await page.keyboard.type('121990');
+  // 31 February 1990: the cursor moves on by itself, and a Tab on top of that skips nothing.
+  await page.keyboard.type('1');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('2/1990');
   await textbox(page, 'Birthplace').fill('Xqzzyville');
   await page.getByText('Try the nearest larger town').waitFor();
   await button(page, 'See my outlook').click();
 
   expect(await page.getByRole('alert').allInnerTexts()).toEqual([
-    'This is needed.',
+    'This is required.',
     'Enter a real date, with a four-digit year.',
-    'This is needed.',
+    'This is required.',
     'Choose a place from the list.',
   ]);
   const typed = await Promise.all(

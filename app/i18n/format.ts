@@ -28,7 +28,7 @@ export interface Format {
   number(value: number): string;
 }
 
-const TIME_STYLE: Intl.DateTimeFormatOptions = { timeStyle: 'short' };
+const TIME_STYLE: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
 
 export function formatFor(language: Language): Format {
   const { locale } = LANGUAGE_DETAILS[language];

@@ -27,7 +27,7 @@
         scrollbar-width: thin;
         scrollbar-color: #3a2f50 transparent;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #e9c349;
         outline-offset: 2px;
       }

@@ -9,8 +9,8 @@ const SKY = `radial-gradient(circle at 25% 15%, ${colors.violet}80, transparent 
 
 // `share` is the mark's part of the side. Android may crop all but the middle 61% of an adaptive icon.
 const PICTURES = [
-  { file: 'icon.png', side: 1024, share: 0.72, ground: `background: ${SKY}` },
-  { file: 'mark.png', side: 1024, share: 0.56, ground: '' },
+  { file: 'icon.png', side: 1024, share: 0.7, ground: `background: ${SKY}` },
+  { file: 'mark.png', side: 1024, share: 0.5, ground: '' },
   { file: 'favicon.png', side: 96, share: 0.86, ground: `background: ${colors.page}; border-radius: 22%` },
 ];
 

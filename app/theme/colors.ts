@@ -21,7 +21,7 @@ export const colors = {
   surface: '#231942',
   raised: '#2f2444',
   track: '#3a2f50',
-  card: tint('#231942', 0.72),
+  card: tint('#231942', 0.8),
   well: tint('#130827', 0.6),
   scrim: tint('#07020f', 0.72),
   clear: 'transparent',
@@ -41,6 +41,8 @@ export const colors = {
   amber: '#ff9f5a',
   red: '#f0788c',
 
+  /** `goldWash` over the page, solid so that no star shows between the words. */
+  goldGround: '#281b2a',
   goldWash: tint(GOLD, 0.1),
   goldLine: tint(GOLD, 0.4),
   violetWash: tint(VIOLET, 0.3),

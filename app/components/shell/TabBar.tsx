@@ -22,18 +22,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, icon, title }) => {
           const tone = route === current ? 'gold' : 'muted';
+          const dotted = route === 'alerts' && unread;
           return (
             <Touchable
               key={route}
               role="tab"
-              label={t(title)}
+              label={dotted ? `${t(title)}, ${t('common.unread')}` : t(title)}
               aria-selected={route === current}
               onPress={() => navigation.navigate(route)}
               style={styles.tab}
             >
               <View style={[styles.disc, route === current && styles.active]}>
                 <Icon name={icon} tone={tone} />
-                {route === 'alerts' && unread && <View style={styles.unread} />}
+                {dotted && <View style={styles.unread} />}
               </View>
               <Text variant="tag" tone={tone} center maxFontSizeMultiplier={1.3}>
                 {t(title)}

@@ -43,6 +43,7 @@ test('a newcomer signs in, gives their birth with the pickers, and reaches Today
   await press('Send code');
   await screen.findByText(/Look for the code in the terminal/);
   await type('Code', '१२३४५६');
+  await press('Sign in');
 
   await type('Name', 'Asha');
   expect(backend.callsTo('POST /auth/session')[0].body).toMatchObject({
@@ -76,6 +77,7 @@ test('Sign-in says when there is no connection, and when the code is wrong', asy
   backend.reachable = true;
   await press('Send code');
   await type('Code', '000000');
+  await press('Sign in');
   expect(await screen.findByText(/That code is wrong/)).toBeVisible();
 });
 

@@ -1,11 +1,4 @@
-import {
-  codeRequestSchema,
-  codeSchema,
-  fieldErrors,
-  LIMITS,
-  signInSchema,
-  type CodeSent,
-} from '@astro/contract';
+import { codeRequestSchema, fieldErrors, LIMITS, signInSchema, type CodeSent } from '@astro/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Field, Text } from '@/components/ui';
@@ -36,9 +29,9 @@ export function SignInForm(): ReactElement {
     setSent({ ...data, email: body.email, again: sent !== undefined });
   }
 
-  async function submit(typed = code): Promise<void> {
+  async function submit(): Promise<void> {
     if (checking) return;
-    const { data: body, error: invalid } = signInSchema.safeParse({ email, code: typed, language });
+    const { data: body, error: invalid } = signInSchema.safeParse({ email, code, language });
     setFailure(invalid && { code: 'invalid_request', fields: fieldErrors(invalid.issues) });
     if (!body) return;
     const { error } = await signIn(body);
@@ -96,9 +89,8 @@ export function SignInForm(): ReactElement {
         onChangeText={(text) => {
           setCode(text);
           setFailure(undefined);
-          if (codeSchema.safeParse(text).success) void submit(text);
         }}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
         error={failure?.fields?.code}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -26,16 +26,14 @@ function SphereTile({ sphere: { key, colour, prevColour } }: { sphere: SphereOut
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Text variant="strong">{names.spheres[key]}</Text>
-      <View style={styles.foot}>
-        <View style={styles.condition}>
-          <Text variant="smallStrong" tone={colour}>
-            {names.conditions[colour]}
-          </Text>
-          {changed && <Badge label={t('today.changed')} tone="lavender" />}
-        </View>
-        <SphereRing sphere={key} colour={colour} size={40} />
+      <View style={styles.top}>
+        <SphereRing sphere={key} colour={colour} size={36} />
+        {changed && <Badge label={t('today.changed')} tone="lavender" />}
       </View>
+      <Text variant="strong">{names.spheres[key]}</Text>
+      <Text variant="smallStrong" tone={colour}>
+        {names.conditions[colour]}
+      </Text>
     </Touchable>
   );
 }
@@ -57,9 +55,9 @@ const styles = StyleSheet.create({
   cell: { flexBasis: '40%', flexGrow: 1 },
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     padding: space.md,
-    paddingLeft: space.lg,
+    paddingLeft: 14,
+    paddingBottom: 10,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -67,6 +65,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.edge,
     backgroundColor: colors.card,
   },
-  foot: { flexDirection: 'row', gap: space.xs },
-  condition: { flex: 1, gap: 2 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 2,
+    marginBottom: space.xs,
+  },
 });

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   plain: {},
   list: { padding: space.sm, gap: 0 },
-  gold: { backgroundColor: colors.goldWash, borderColor: colors.goldLine, borderTopColor: colors.goldLine },
+  gold: { backgroundColor: colors.goldGround, borderColor: colors.goldLine, borderTopColor: colors.goldLine },
   feature: { backgroundColor: colors.clear, overflow: 'hidden' },
   section: { gap: space.md },
   sectionHead: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -15,7 +15,7 @@ interface IconProps {
 export function Icon({ name, size = sizes.icon, tone = 'text' }: IconProps): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Feather name={name} size={size} color={colors[tone]} />
+      <Feather name={name} size={size} color={colors[tone]} style={{ lineHeight: size }} />
     </View>
   );
 }

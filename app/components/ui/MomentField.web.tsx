@@ -24,6 +24,7 @@ export function MomentField({ mode, value, onChange, label, error, hint }: Momen
   const yearFirst = language === 'zh' || language === 'ja';
   const boxes = isDate ? (yearFirst ? [YEAR, MONTH, DAY] : [DAY, MONTH, YEAR]) : [HOUR, MINUTE];
   const inputs = useRef<(TextInput | null)[]>([]);
+  const movedOn = useRef(false);
 
   // What was typed ("5") stands for as long as it is what the value ("05") came from.
   const [typed, setTyped] = useState<string[]>([]);
@@ -40,7 +41,9 @@ export function MomentField({ mode, value, onChange, label, error, hint }: Momen
     onChange(join(next, separator));
     const complete =
       digits.length === box.length || Number(digits[0]) > box.highestLead || /\d\D$/.test(folded);
-    if (complete) inputs.current[position + 1]?.focus();
+    const following = complete ? inputs.current[position + 1] : null;
+    following?.focus();
+    movedOn.current = Boolean(following);
   }
 
   // Saying the date back in words catches a swapped day and month.
@@ -59,6 +62,11 @@ export function MomentField({ mode, value, onChange, label, error, hint }: Momen
               placeholder={t(`common.${box.name}`)}
               value={parts[box.index] ?? ''}
               onChangeText={(text) => type(position, text)}
+              onKeyPress={(event) => {
+                // A Tab pressed from habit would skip the box that the cursor has just moved to.
+                if (movedOn.current && event.nativeEvent.key === 'Tab') event.preventDefault();
+                movedOn.current = false;
+              }}
               invalid={Boolean(error)}
               inputMode="numeric"
               autoComplete="off"

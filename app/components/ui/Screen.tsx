@@ -1,4 +1,4 @@
-import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -51,6 +51,7 @@ export function Screen({
   };
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const [scrolled, setScrolled] = useState(false);
   const animated = !useCalmMotion();
 
   function reveal(view: View | null): void {
@@ -65,13 +66,16 @@ export function Screen({
       <NightSky />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
-        <View role="main" style={styles.fill}>
+        <View role="main" style={[styles.main, scrolled && styles.scrolled]}>
           {scroll ? (
             <ScrollView
               ref={scroller}
               tabIndex={0}
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              scrollEventThrottle={100}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              style={styles.scroller}
               contentContainerStyle={styles.grow}
             >
               <View ref={content} style={[styles.content, contentStyle]}>
@@ -91,6 +95,10 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  main: { flex: 1, borderTopWidth: 1, borderColor: colors.clear },
+  scrolled: { borderColor: colors.border },
+  // The ring is drawn inside, since the scroll view fills the window.
+  scroller: { outlineOffset: -2 },
   grow: { flexGrow: 1 },
   fill: { flex: 1 },
   content: {

@@ -16,11 +16,11 @@ function Wordmark(): ReactElement {
   const { t } = useI18n();
   return (
     <View style={styles.wordmark}>
-      <Svg width={22} height={22} viewBox="0 0 24 24" aria-hidden>
+      <Svg width={24} height={24} viewBox="0 0 24 24" aria-hidden>
         <Path
-          d="M12 1 23 12 12 23 1 12ZM4.5 4.5h15v15h-15Z"
+          d="M2 2H22V22H2ZM12 2 22 12 12 22 2 12ZM2 2 7 7M22 2 17 7M2 22 7 17M22 22 17 17"
           stroke={colors.gold}
-          strokeWidth={1.3}
+          strokeWidth={1.1}
           strokeLinejoin="round"
           fill="none"
         />

@@ -23,6 +23,8 @@ export const common = {
   offline: 'You are offline. Asking, matching and editing are paused.',
   // The title over an error's own sentence.
   failed: 'That did not load',
+  // What a screen reader adds to a tab with a dot.
+  unread: 'Unread',
   // An address that leads nowhere.
   lost: 'There is nothing here',
   goHome: 'Go to Today',

@@ -26,7 +26,7 @@ export const errors = {
 
 // Shown under the field that is wrong.
 export const fieldErrors = {
-  required: 'This is needed.',
+  required: 'This is required.',
   invalid: 'This does not look right.',
   too_long: 'This is too long.',
   invalid_email: 'Enter an email address, like name@example.com.',

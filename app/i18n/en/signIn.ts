@@ -2,7 +2,7 @@ export const signIn = {
   badge: 'Vedic astrology',
   // One sentence on two lines; the second is in gold.
   headline: 'Guidance from',
-  headlineAccent: 'the moment you were born',
+  headlineAccent: 'your moment of birth',
   lead: 'A daily outlook and answers to your own questions, read from your whole birth chart, with the reasons shown.',
   title: 'Sign in',
   email: 'Email',

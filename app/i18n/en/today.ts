@@ -4,7 +4,7 @@ export const today = {
   addProfile: 'Add a profile',
   // {date} is the day of a stored outlook, shown without a connection.
   stored: 'Showing the outlook from {date}',
-  // A small badge on a sphere whose colour differs from yesterday's.
+  // A small badge on a sphere whose colour differs from yesterday's: ten letters at most.
   changed: 'Changed',
   mind: 'On your mind',
   theme: 'Current theme',
