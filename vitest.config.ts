@@ -6,7 +6,7 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['packages/**/*.test.ts'] } },
+      { extends: true, test: { name: 'unit', include: ['{packages,eval}/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['backend/**/*.test.ts'] } },
       { extends: true, test: { name: 'browser', include: ['e2e/**/*.test.ts'], testTimeout: 120_000 } },
     ],

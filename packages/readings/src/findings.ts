@@ -1,9 +1,9 @@
-import { dayNumber, PLANETS, type Planet, type Span, type Sphere } from '@astro/contract';
+import { dayNumber, LIMITS, PLANETS, type Planet, type Span, type Sphere } from '@astro/contract';
 import type { Finding } from '@astro/jyotish';
 import type { Catalog } from './catalogs';
 import type { Slots } from './slots';
 import type { LifeStage } from './subject';
-import type { Words } from './words';
+import { wordsFor, type Words } from './words';
 
 export type Tone = 'helps' | 'hinders';
 
@@ -31,9 +31,11 @@ export function saySpan(
   words: Words,
   slots: Slots = {},
 ): string {
-  return from === to
-    ? words.say(sentences.day, { ...slots, date: from })
-    : words.say(sentences.span, { ...slots, fromDate: from, toDate: to });
+  if (from === to) return words.say(sentences.day, { ...slots, date: from });
+  // "19 August to 18 October 2028" would hide that it begins a year earlier, so both ends get their year.
+  const { say } =
+    from.slice(0, 4) === to.slice(0, 4) ? words : wordsFor(words.language, LIMITS.earliestBirthDate);
+  return say(sentences.span, { ...slots, fromDate: from, toDate: to });
 }
 
 /** The astrology of a finding and whether it helps, without its dates. */
@@ -90,12 +92,6 @@ export function describeFinding(finding: Finding, words: Words): string {
     causeOf(finding, words),
     points !== null && words.say(findings.points, { points }),
   );
-  return withDates(text, finding, words);
-}
-
-/** A sentence about a finding, with the days on which it holds. */
-export function withDates(text: string, finding: Finding, words: Words): string {
-  const { findings } = words.text;
   const isRunning = finding.from < words.today && words.today <= finding.to;
   return isRunning
     ? words.say(findings.dated.running, { text, date: finding.to })

@@ -21,8 +21,9 @@ function askingOf(input: ReaderInput): Asking {
   const meant = earlier.pop() as Understanding;
   // In a match, whatever names no other sphere is about the relationship.
   const aboutPair = input.match?.length && (meant.topic === 'general' || meant.koota);
+  const kind = meant.kind === 'unknown' && (meant.matchAspect ?? meant.koota) ? 'outlook' : meant.kind;
   const sense: Understanding = aboutPair
-    ? { ...meant, topic: 'relationships', matter: 'relationships' }
+    ? { ...meant, kind, topic: 'relationships', matter: 'relationships' }
     : meant;
   return {
     ...input,

@@ -114,7 +114,7 @@ export const answers = {
   },
   // Under 18: `note` opens the answer, and these fill {matter} in place of the grown-up subjects.
   minor: {
-    note: 'Before 18 I leave jobs, romance and money decisions aside, and read this part of life as it is now.',
+    note: 'Before 18 I give no advice on jobs, romance or investing, so here is what fits this age.',
     matters: {
       career: 'school and talents',
       relationships: 'friendships',
@@ -182,7 +182,8 @@ export const answers = {
       amber: 'Influences are pulling both ways for {matter}, and {planet} is the one to watch.',
       red: 'The main source of strain for {matter} is {planet}, and it will not last for ever.',
     },
-    // In place of `should`, on health, separation, the law and gambling.
+    // In place of `should`: on health, then on separation, having a child, the law and gambling.
+    health: 'On health, go by your doctor’s advice first. I can only describe the period around it.',
     notForChart:
       'That decision is too important to leave to a chart. I can only describe the period around it.',
   },
@@ -199,11 +200,17 @@ export const answers = {
     strength: {
       strong: 'It is strong there, which gives you a good foundation.',
       steady: 'It is steady there, so results tend to follow effort.',
-      strained: 'It works harder there, so this part of life ripens with patience.',
+      strained: 'It works harder there, so its gifts come with time and patience.',
     },
   },
-  // {text} is a whole sentence about an influence that pulls the other way.
-  against: { helps: 'There is help too. {text}', hinders: 'There is one drag on this. {text}' },
+  // {text} is a sentence about a planet, without its full stop, which follows the bracket. `running` has begun already.
+  dated: {
+    running: '{text} (now, until {date})',
+    day: '{text} (on {date})',
+    span: '{text} (from {fromDate} to {toDate})',
+  },
+  // {text} is whole sentences about an influence that pulls the other way.
+  against: { helps: 'There is help too. {text}', hinders: 'Not everything helps. {text}' },
 
   // Dated windows. Each pair is for one day or for several.
   windows: {
@@ -225,6 +232,7 @@ export const answers = {
       day: 'Another good day is {date}.',
       span: 'Another good stretch runs from {fromDate} to {toDate}.',
     },
+    already: 'Conditions are already favourable, through {date}.',
     holds: 'The favourable spell lasts through {date}.',
     yearAhead:
       'I looked at the next twelve months. A window shows when conditions help, and cannot promise an event.',

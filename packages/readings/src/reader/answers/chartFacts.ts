@@ -9,7 +9,7 @@ import {
   transitsOn,
   type BirthChart,
 } from '@astro/jyotish';
-import { describeTheme } from '../../outlook/theme';
+
 import { transitNote } from '../../outlook/transits';
 import { describeYoga } from '../../yogas';
 import type { ChartPoint } from '../types';
@@ -93,20 +93,26 @@ function aboutTrait(point: 'ascendant' | 'moon' | 'star', asking: Asking): Draft
 }
 
 function aboutDasha(asking: Asking): Draft {
-  const { forecast, today, stage, words } = asking;
-  const { dasha } = words.text.answers;
-  const theme = themeOn(forecast, today);
-  const { major, sub } = theme;
+  const { forecast, today, words } = asking;
+  const {
+    periods,
+    answers: { dasha },
+  } = words.text;
+  const { major, sub, subSub } = periodsOn(forecast, today);
   const running = words.say(dasha.running, { planet: major.lord, date: major.to });
   const within = words.say(dasha.sub, { planet: sub.lord, date: sub.to });
   return draft(
     [running, within, starLine(asking)],
     words.paragraph(
       bold(running),
-      within,
       words.say(dasha.next, { planet: periodsOn(forecast, addDays(major.to, 2)).major.lord }),
     ),
-    describeTheme(theme, stage, words).text,
+    words.paragraph(
+      words.say(periods.major[major.lord], { date: major.to }),
+      words.say(periods.sub[sub.lord], { date: sub.to }),
+      periods.focus[subSub.lord],
+    ),
+    words.paragraph(birthLine(major.lord, asking), strengthLine(major.lord, asking)),
   );
 }
 
@@ -126,12 +132,11 @@ function aboutSadeSati(asking: Asking): Draft {
   const isRunning = [12, 1, 2].includes(saturn.houseFromMoon);
   const next = isRunning ? stays[gap + 1] : stays.find(({ from }) => from >= today);
   const [now] = nowLine('saturn', asking);
+  const lead = isRunning ? words.say(sadeSati.yes, { date: stays[gap]?.to ?? today }) : sadeSati.no;
+  const upcoming = next && words.say(sadeSati.next, { date: next.from });
   return draft(
-    [birthLine('moon', asking), now],
-    words.paragraph(
-      bold(isRunning ? words.say(sadeSati.yes, { date: stays[gap]?.to ?? today }) : sadeSati.no),
-      next && words.say(sadeSati.next, { date: next.from }),
-    ),
+    [birthLine('moon', asking), now, words.paragraph(lead, upcoming)],
+    words.paragraph(bold(lead), upcoming),
     saturnPhase
       ? words.say(words.text.periods.saturnPhases[saturnPhase], { sign: saturn.sign })
       : transitOf('saturn', asking),

@@ -1,8 +1,8 @@
 import { addDays, daysBetween, type Span } from '@astro/contract';
-import { nextGreenRun, runsIn, stretchesAhead, type Stretch } from '@astro/jyotish';
+import { nextGreenRun, runsIn, stretchesAhead, stretchOf, type Stretch } from '@astro/jyotish';
 import { saySpan } from '../../findings';
 import type { AskedKind, Matter } from '../types';
-import { bold, bullets, type Asking, type Draft, type Paragraph } from './asking';
+import { alreadySaid, bold, bullets, type Asking, type Draft, type Paragraph } from './asking';
 import {
   chosen,
   contraryLine,
@@ -18,16 +18,11 @@ import {
 /** How far a question that names no time looks: a decision is about these days, a hope about the season. */
 const DAYS_MEANT: Partial<Record<AskedKind, number>> = { will: 90, worry: 90, outlook: 30 };
 const USUAL_DAYS = 14;
+/** In a span this long, a few good days mean less than its best stretch. */
+const SEASON_DAYS = 120;
 
 /** Decisions on which we give no lean. */
-const NOT_FOR_A_CHART: readonly Matter[] = [
-  'health',
-  'treatment',
-  'separation',
-  'legal',
-  'windfall',
-  'children',
-];
+const NOT_FOR_A_CHART: readonly Matter[] = ['separation', 'legal', 'windfall', 'children'];
 
 const lengthOf = ({ from, to }: Span): number => daysBetween(from, to) + 1;
 const overlap = (a: Span, b: Span): boolean => a.from <= b.to && b.from <= a.to;
@@ -43,13 +38,23 @@ function matterOf(asking: Asking): string {
   return minorMatter(asking) ?? words.text.answers.matters[grownUp ? 'family' : sense.matter];
 }
 
+function noLean({ sense, words }: Asking): string | false {
+  const { leads } = words.text.answers;
+  return sense.topic === 'health'
+    ? leads.health
+    : NOT_FOR_A_CHART.includes(sense.matter) && leads.notForChart;
+}
+
 /** The lead in bold, and the time that was understood. */
 function opening(lead: string, asking: Asking, after?: Paragraph): Paragraph[] {
   const { sense, today, words } = asking;
   const { answers } = words.text;
   const isToday = sense.span?.from === today && sense.span.to === today;
   return [
-    minorMatter(asking) && sense.matter !== sense.topic && answers.minor.note,
+    minorMatter(asking) &&
+      (sense.matter !== sense.topic || sense.kind !== 'outlook') &&
+      !alreadySaid(asking, answers.minor.note) &&
+      answers.minor.note,
     words.paragraph(
       bold(lead),
       sense.span && !isToday && saySpan(answers.reading, sense.span, words),
@@ -61,6 +66,11 @@ function opening(lead: string, asking: Asking, after?: Paragraph): Paragraph[] {
 
 /** The run of a colour that counts most in the span, by its depth and its length. */
 function foremostRun(colour: 'green' | 'red', span: Span, { forecast, sense }: Asking): Stretch | undefined {
+  if (lengthOf(span) >= SEASON_DAYS) {
+    const { best, hardest } = stretchesAhead(forecast, sense.topic, span.from);
+    const stretch = (colour === 'green' ? best : [hardest]).find(({ to }) => to <= span.to);
+    if (stretch) return stretch;
+  }
   const force = (run: Stretch): number => Math.abs(run.score) * lengthOf(run);
   return runsIn(forecast, sense.topic, span)
     .filter((run) => run.colour === colour)
@@ -78,31 +88,40 @@ function windowsAround({ span, colour }: Influences, asking: Asking): string {
     isPart(good) && saySpan(windows.good, good, words),
     isPart(hard) && saySpan(windows.hard, hard, words),
     next && !good && saySpan(windows.next, next, words),
-    next && good && !isPart(good) && colour === 'green' && words.say(windows.holds, { date: next.to }),
+    next &&
+      good &&
+      !isPart(good) &&
+      colour === 'green' &&
+      next.to > span.from &&
+      words.say(windows.holds, { date: next.to }),
   );
 }
 
 /** Should I, will I, how is it going, why and what to do: each reads one span, and orders its answer its own way. */
 export function readSpan(kind: Exclude<AskedKind, 'when' | 'caution' | 'nature'>, asking: Asking): Draft {
-  const { sense, today, words } = asking;
+  const { forecast, sense, today, words } = asking;
   const span = sense.span ?? { from: today, to: addDays(today, (DAYS_MEANT[kind] ?? USUAL_DAYS) - 1) };
-  const influences = influencesOver(span, asking);
+  // Whoever asks why, or fears something, wants to know what weighs on them.
+  const seeksStrain =
+    (kind === 'why' || kind === 'worry') && stretchOf(forecast, sense.topic, span).colour !== 'green';
+  const influences = influencesOver(span, asking, seeksStrain ? 'hinders' : undefined);
 
   function write(): Paragraph[] {
     const { leads, remedies } = words.text.answers;
     const isPast = span.to < today;
     const { told, contrary } = chosen(influences, 2, asking);
     const planet = told[0]?.planet ?? 'moon';
+    const declined = kind === 'should' && noLean(asking);
+    const leaning = isPast ? 'past' : kind === 'should' && minorMatter(asking) ? 'outlook' : kind;
     const lead =
-      kind === 'should' && NOT_FOR_A_CHART.includes(sense.matter)
-        ? leads.notForChart
-        : words.say(leads[isPast ? 'past' : kind][influences.colour], { matter: matterOf(asking), planet });
-    const start = opening(lead, asking, standouts(span, asking));
+      declined || words.say(leads[leaning][influences.colour], { matter: matterOf(asking), planet });
+    const start = opening(lead, asking, !isPast && standouts(span, asking));
     const causes = told.map((finding) => explain(finding, asking));
     const otherSide = contraryLine(contrary, asking);
     if (isPast) return [...start, bullets(causes), otherSide];
 
-    const windows = windowsAround(influences, asking);
+    // Dates beside a decision that we leave alone would be a lean after all.
+    const windows = !declined && windowsAround(influences, asking);
     if (kind === 'why') return [...start, bullets(causes), otherSide, promiseOnce(asking), windows];
     if (kind === 'what_to_do') {
       const firstTime = asking.earlier.every((before) => before.kind !== kind);
@@ -158,7 +177,10 @@ export function findWindow(kind: 'when' | 'caution', asking: Asking): Draft {
       .slice(1)
       .find((stretch) => stretch.colour === 'green' && !(sooner && overlap(stretch, sooner)));
     return [
-      sooner && saySpan(windows.next, sooner, words),
+      sooner &&
+        (sooner.from === today
+          ? words.say(windows.already, { date: sooner.to })
+          : saySpan(windows.next, sooner, words)),
       second && saySpan(windows.also, second, words),
       asking.earlier.every((before) => before.kind !== 'when') && windows.yearAhead,
     ];

@@ -1,6 +1,6 @@
 import { SPHERES, type Colour, type LocalDate, type Span } from '@astro/contract';
 import { findingsOver, stretchOf, type Finding } from '@astro/jyotish';
-import { causeOf, describeFinding, plainReason, toneOf, withDates, type Tone } from '../../findings';
+import { causeOf, describeFinding, plainReason, saySpan, toneOf, type Tone } from '../../findings';
 import { actionsFor } from '../../outlook/actions';
 import { suitsAge } from '../followUps';
 import { alreadySaid, bullets, freshFirst, type Asking, type Paragraph } from './asking';
@@ -41,7 +41,7 @@ export function chosen(
 }
 
 export function evidenceOf(influences: Influences, asking: Asking): string[] {
-  const { told, contrary } = chosen(influences, 3, asking);
+  const { told, contrary } = chosen(influences, 2, asking);
   const findings = new Set([
     ...told,
     ...(contrary ? [contrary] : []),
@@ -51,12 +51,19 @@ export function evidenceOf(influences: Influences, asking: Asking): string[] {
   return [...findings].slice(0, 4).map((finding) => describeFinding(finding, asking.words));
 }
 
-/** What a finding means in daily life, then its astrology and dates. */
-export function explain(finding: Finding, { stage, words }: Asking): string {
-  return words.paragraph(
-    plainReason(finding, stage, words),
-    withDates(causeOf(finding, words), finding, words),
-  );
+const FIRST_STOP = /[.।](?=\s+\D|$)|。|$/;
+
+/** The astrology of a finding, with its dates inside its first sentence, then what it means in daily life. */
+export function explain(finding: Finding, { stage, today, words }: Asking): string {
+  const { dated } = words.text.answers;
+  const cause = causeOf(finding, words);
+  const stop = cause.search(FIRST_STOP);
+  const text = cause.slice(0, stop);
+  const first =
+    finding.from < today && today <= finding.to
+      ? words.say(dated.running, { text, date: finding.to })
+      : saySpan(dated, finding, words, { text });
+  return words.paragraph(first + cause.slice(stop), plainReason(finding, stage, words));
 }
 
 export function contraryLine(finding: Finding | undefined, asking: Asking): string | undefined {

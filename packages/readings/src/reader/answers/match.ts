@@ -18,12 +18,13 @@ function namedIn(text: string, partners: readonly MatchPartner[]): MatchPartner[
   return whole.length > 0 ? whole : by((name) => tokensOf(name)[0]);
 }
 
-/** Those whom the question names, or else the question before, best first. A comparison needs at least two. */
+/** Those whom the question names, or else the last question that named any, best first. A comparison needs at least two. */
 function partnersMeant(
   { question, history, sense }: Asking,
   partners: readonly MatchPartner[],
 ): MatchPartner[] {
-  const before = history.findLast(({ role }) => role === 'user')?.text ?? '';
+  const before =
+    history.findLast(({ role, text }) => role === 'user' && namedIn(text, partners).length > 0)?.text ?? '';
   const choices =
     sense.matchAspect === 'best'
       ? [namedIn(question, partners)].filter(({ length }) => length > 1)

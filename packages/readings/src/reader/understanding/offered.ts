@@ -1,4 +1,4 @@
-import { LANGUAGES, TOPICS, type LocalDate } from '@astro/contract';
+import { LANGUAGES, TOPICS, type LocalDate, type Sphere } from '@astro/contract';
 import { CATALOGS, type Catalog } from '../../catalogs';
 import type { AskedKind, ChartPoint, MatchAspect, Understanding } from '../types';
 import { NOTHING_UNDERSTOOD } from './interpret';
@@ -7,7 +7,24 @@ import { fingerprint } from './tokens';
 
 type Meaning = (today: LocalDate, before: Understanding | null) => Partial<Understanding>;
 
-function meaningsIn({ answers: { questions } }: Catalog): [string, Meaning][] {
+const OUTLOOK_KINDS = {
+  ask: 'outlook',
+  whether: 'should',
+  how: 'what_to_do',
+  why: 'why',
+  when: 'when',
+} as const;
+
+function meaningsIn({
+  answers: { questions },
+  questions: { about, elderCareer },
+  minors,
+}: Catalog): [string, Meaning][] {
+  const fromOutlook = [
+    ...Object.entries(about),
+    ...Object.entries(minors).map(([sphere, wording]) => [sphere, wording.questions] as const),
+    ['career', elderCareer] as const,
+  ];
   const each = <Key extends string>(
     group: Partial<Record<Key, string>>,
     meaningOf: (key: Key) => Meaning,
@@ -16,6 +33,14 @@ function meaningsIn({ answers: { questions } }: Catalog): [string, Meaning][] {
   const sameMatter = (before: Understanding | null): Partial<Understanding> =>
     before ? { topic: before.topic, matter: before.matter } : {};
   return [
+    ...fromOutlook.flatMap(([sphere, group]) =>
+      each(group, (key) => (today) => ({
+        topic: sphere as Sphere,
+        matter: sphere as Sphere,
+        kind: OUTLOOK_KINDS[key],
+        span: key === 'ask' ? namedSpan('today', today) : null,
+      })),
+    ),
     ...TOPICS.flatMap((topic) =>
       each<AskedKind>(questions.topics[topic], (kind) => () => ({ topic, matter: topic, kind })),
     ),

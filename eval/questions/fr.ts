@@ -1,0 +1,3 @@
+import type { Questions } from './shape';
+
+export const fr: Questions = {};
