@@ -13,6 +13,8 @@ export interface Claim {
   /** Set when the grammar leaves open which of the subjects is meant. */
   anyOne: boolean;
   motion: Motion;
+  /** The claim that this one says again in other terms, and whose time it shares: "in Pisces (your 10th house)". */
+  restates?: Claim;
 }
 
 const LINKS: Role[] = ['in', 'enters', 'leaves'];
@@ -39,9 +41,9 @@ export function claimsIn(tokens: Token[], side: Step): Claim[] {
 
   function isLinked(place: number): boolean {
     // One postposition serves "मीन राशि (दशम भाव) में".
-    const shared: Role[] = verbFinal && followedBy(place, 'aside') ? ['aside', 'place', 'comma'] : [];
-    const twin: Role[] = verbFinal ? ['place', 'house'] : [];
-    return seek(tokens, place, side, LINKS, [...NEUTRAL, ...shared, ...twin], verbFinal ? 0 : 1) >= 0;
+    const inBrackets = followedBy(place, 'aside') || has(tokens[start(place) - 1], 'aside');
+    const shared: Role[] = verbFinal ? ['place', ...(inBrackets ? (['aside', 'comma'] as const) : [])] : [];
+    return seek(tokens, place, side, LINKS, [...NEUTRAL, ...shared], verbFinal ? 0 : 1) >= 0;
   }
 
   /** "moves from Pisces to Aries". */
@@ -173,7 +175,10 @@ export function claimsIn(tokens: Token[], side: Step): Claim[] {
   for (const place of indexesOf(tokens, 0, tokens.length, 'place')) {
     const found = subjectsOf(place);
     if (found && isAsserted(place, found.subjects)) {
-      claims.push({ ...found, place, motion: motionOf(place, found.subjects) });
+      const restates = claimOn(seek(tokens, place, -1, ['place'], [...MODIFIERS, 'in', 'comma', 'aside']));
+      const sameSubject = restates?.subjects.some((body) => found.subjects.includes(body));
+      const motion = motionOf(place, found.subjects);
+      claims.push({ ...found, place, motion, restates: sameSubject ? restates : undefined });
     }
   }
   return claims;

@@ -85,6 +85,7 @@ export function timesOf(tokens: Token[], claim: Claim, subject: number | undefin
     (has(tokens[subject], 'moonSign', 'ascendant') ||
       all.some((cue) => has(tokens[cue], 'birth') && describedBy(tokens, cue) === subject));
   const own = ownCues(tokens, claim, free);
+  if (claim.restates && !own.length) return timesOf(tokens, claim.restates, subject);
   const cues = (own.length ? own : leadingCues(tokens, claim.place, free)).flatMap(
     (cue) => tokens[cue] ?? [],
   );
