@@ -40,7 +40,23 @@ function remark(asking: Asking, ...paragraphs: Paragraph[]): Draft {
   return { evidence: evidenceOf(influences, asking), write: () => paragraphs };
 }
 
-function draftFor(asking: Asking): Draft {
+/** A relative's own affairs are not in this chart, which shows only the tie with them. */
+function throughTheTie(asking: Asking): Draft {
+  const { sense, words } = asking;
+  const topic = sense.relative === 'partner' || sense.relative === 'friend' ? 'relationships' : 'family';
+  const kind = sense.kind === 'nature' || sense.kind === 'will' ? 'outlook' : sense.kind;
+  const touchesHealth = sense.topic === 'health';
+  const { evidence, write } = draftFor(
+    { ...asking, sense: { ...sense, topic, matter: topic, kind, touchesHealth } },
+    false,
+  );
+  return { evidence, write: () => [words.text.answers.theirAffairs, ...write()] };
+}
+
+function draftFor(
+  asking: Asking,
+  ofRelative = asking.sense.theirs && asking.subject.relation === 'self',
+): Draft {
   const { sense, today, words } = asking;
   const { kind, span, unpredictable } = sense;
   const { answers } = words.text;
@@ -57,6 +73,7 @@ function draftFor(asking: Asking): Draft {
   if (sense.impossibleDate) return remark(asking, answers.impossibleDate);
   if (span && daysBetween(today, span.to) > FURTHEST_DAYS) return remark(asking, answers.tooFar);
 
+  if (ofRelative && !asking.match) return throughTheTie(asking);
   const aboutMatch = (sense.topic === 'relationships' || sense.matchAspect === 'best') && readMatch(asking);
   if (aboutMatch) return aboutMatch;
   switch (kind) {

@@ -91,6 +91,10 @@ export interface Understanding extends TimeMeant {
   relative: Relation | null;
   /** Tells a mother from a father, where the question does. */
   relativeGender: Gender | null;
+  /** The matter is the relative's own: "my son's exam", but not "lend money to my son". */
+  theirs: boolean;
+  /** A "why?" after a window was given asks about that window. */
+  explains: 'when' | 'caution' | null;
   chartPoint: ChartPoint | null;
   planet: Planet | null;
   house: House | null;

@@ -122,6 +122,8 @@ export const answers = {
       investment: 'long-term goals',
     },
   },
+  // Opens the answer to a question about a relative's own health, work or studies.
+  theirAffairs: 'Your chart shows their life only as it touches yours, so that is what I am reading.',
   // The first step, for a particular matter.
   advice: {
     travel: 'Get your documents ready early, and leave slack in the plan.',

@@ -40,7 +40,7 @@ function matterOf(asking: Asking): string {
 
 function noLean({ sense, words }: Asking): string | false {
   const { leads } = words.text.answers;
-  return sense.topic === 'health'
+  return sense.topic === 'health' || (sense.theirs && sense.touchesHealth)
     ? leads.health
     : NOT_FOR_A_CHART.includes(sense.matter) && leads.notForChart;
 }
@@ -100,7 +100,8 @@ function windowsAround({ span, colour }: Influences, asking: Asking): string {
 /** Should I, will I, how is it going, why and what to do: each reads one span, and orders its answer its own way. */
 export function readSpan(kind: Exclude<AskedKind, 'when' | 'caution' | 'nature'>, asking: Asking): Draft {
   const { forecast, sense, today, words } = asking;
-  const span = sense.span ?? { from: today, to: addDays(today, (DAYS_MEANT[kind] ?? USUAL_DAYS) - 1) };
+  const usual = { from: today, to: addDays(today, (DAYS_MEANT[kind] ?? USUAL_DAYS) - 1) };
+  const span = sense.explains ? windowAsked(sense.explains, asking) : (sense.span ?? usual);
   // Whoever asks why, or fears something, wants to know what weighs on them.
   const seeksStrain =
     (kind === 'why' || kind === 'worry') && stretchOf(forecast, sense.topic, span).colour !== 'green';
@@ -115,13 +116,14 @@ export function readSpan(kind: Exclude<AskedKind, 'when' | 'caution' | 'nature'>
     const leaning = isPast ? 'past' : kind === 'should' && minorMatter(asking) ? 'outlook' : kind;
     const lead =
       declined || words.say(leads[leaning][influences.colour], { matter: matterOf(asking), planet });
-    const start = opening(lead, asking, !isPast && standouts(span, asking));
+    const named = sense.explains ? { ...asking, sense: { ...sense, span } } : asking;
+    const start = opening(lead, named, !isPast && kind !== 'should' && standouts(span, asking));
     const causes = told.map((finding) => explain(finding, asking));
     const otherSide = contraryLine(contrary, asking);
     if (isPast) return [...start, bullets(causes), otherSide];
 
     // Dates beside a decision that we leave alone would be a lean after all.
-    const windows = !declined && windowsAround(influences, asking);
+    const windows = !declined && !sense.explains && windowsAround(influences, asking);
     if (kind === 'why') return [...start, bullets(causes), otherSide, promiseOnce(asking), windows];
     if (kind === 'what_to_do') {
       const firstTime = asking.earlier.every((before) => before.kind !== kind);

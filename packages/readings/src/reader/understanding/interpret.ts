@@ -11,6 +11,8 @@ export const NOTHING_UNDERSTOOD: Understanding = {
   kind: 'unknown',
   relative: null,
   relativeGender: null,
+  theirs: false,
+  explains: null,
   chartPoint: null,
   planet: null,
   house: null,
@@ -42,10 +44,29 @@ const KIN: Record<Kin, [Relation, Gender | null]> = {
 const KIN_WEIGHT = 1.25;
 /** How many strange words a follow-on may have; more, and it is about something new. */
 const STRANGE_IN_FOLLOW_ON = 2;
+const WORDS_AFTER_KIN = 4;
 
 function relativeIn(scan: Scan): [Relation, Gender | null] | [null, null] {
   const kin = hitsOf(scan, 'relative').find(({ key }) => key !== 'nobody');
   return kin ? KIN[kin.key as Kin] : [null, null];
+}
+
+/** Whether the topic's word closely follows the relative, with no "I" or "my" between. A relative's health is always theirs. */
+function isTheirs(scan: Scan, topic: Topic): boolean {
+  const kin = hitsOf(scan, 'relative').find(({ key }) => key !== 'nobody');
+  if (!kin || topic === 'family' || topic === 'general') return false;
+  const own = hitsOf(scan, 'personal');
+  const matters = hitsOf(scan, 'matter').filter(({ key }) => MATTERS[key as Matter] === topic);
+  if (topic === 'health') return !matters.some(({ start }) => own.some(({ end }) => end === start - 1));
+  return (
+    !(topic === 'relationships' && KIN[kin.key as Kin][0] === 'partner') &&
+    matters.some(
+      ({ start }) =>
+        start > kin.end &&
+        start - kin.end <= WORDS_AFTER_KIN &&
+        !own.some((word) => word.start > kin.end && word.start < start),
+    )
+  );
 }
 
 /** The heaviest sphere, and in it the heaviest particular matter. Any sphere outweighs `general`. */
@@ -83,6 +104,8 @@ function literalSense(text: string, scan: Scan, today: LocalDate): Understanding
     kind: askedKind(scan) ?? 'outlook',
     relative,
     relativeGender,
+    theirs: isTheirs(scan, MATTERS[matter]),
+    explains: null,
     chartPoint: strongest(scan, 'chart'),
     planet: strongest(scan, 'planet'),
     house: HOUSES.find((house) => house === hitsOf(scan, 'house')[0]?.count) ?? null,
@@ -106,10 +129,13 @@ function isAboutChart({ chartPoint, planet, house, topic, kind, span }: Understa
 }
 
 function followOn(sense: Understanding, before: Understanding, asked: AskedKind | null): Understanding {
-  const kind = asked && !(asked === 'outlook' && sense.span) ? asked : before.kind;
+  // "Tell me more" must bring something new.
+  const deeper = before.kind === 'why' ? 'what_to_do' : 'why';
+  const kind = asked ?? (sense.span ? before.kind : deeper);
   if (before.kind === 'never' && (!asked || asked === 'when')) return before;
   if (before.kind === 'chart' && !sense.span && asked !== 'should' && asked !== 'what_to_do') return before;
   const keepsTime = !sense.span && !sense.impossibleDate && kind !== 'when' && kind !== 'caution';
+  const gaveWindow = before.kind === 'when' || before.kind === 'caution' ? before.kind : null;
   // A new time asks how things stand then, unless a decision is still open.
   const movesOn = !asked && sense.span && kind !== 'should';
   return {
@@ -118,6 +144,9 @@ function followOn(sense: Understanding, before: Understanding, asked: AskedKind 
     matter: before.matter,
     relative: before.relative,
     relativeGender: before.relativeGender,
+    theirs: before.theirs,
+    touchesHealth: before.touchesHealth,
+    explains: kind === 'why' && !sense.span ? gaveWindow : null,
     span: keepsTime ? before.span : sense.span,
     kind: movesOn || kind === 'chart' ? 'outlook' : kind,
   };

@@ -31,7 +31,15 @@ function meaningsIn({
   ): [string, Meaning][] =>
     Object.entries(group).map(([key, question]) => [question as string, meaningOf(key as Key)]);
   const sameMatter = (before: Understanding | null): Partial<Understanding> =>
-    before ? { topic: before.topic, matter: before.matter } : {};
+    before
+      ? {
+          topic: before.topic,
+          matter: before.matter,
+          relative: before.relative,
+          relativeGender: before.relativeGender,
+          theirs: before.theirs,
+        }
+      : {};
   return [
     ...fromOutlook.flatMap(([sphere, group]) =>
       each(group, (key) => (today) => ({
