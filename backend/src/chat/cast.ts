@@ -32,6 +32,6 @@ export function castOf({ subject, forecast, match = [], family = [] }: Inquiry):
   ].map((member, at) => ({ ...member, label: `[P${at + 1}]`, mark: String.fromCharCode(FIRST_MARK + at) }));
 }
 
-export function withNames(text: string, cast: Member[]): string {
-  return text.replace(MARKS, (mark) => cast[mark.charCodeAt(0) - FIRST_MARK]?.name ?? '');
+export function withNames(text: string, cast: Member[], write = (name: string): string => name): string {
+  return text.replace(MARKS, (mark) => write(cast[mark.charCodeAt(0) - FIRST_MARK]?.name ?? ''));
 }

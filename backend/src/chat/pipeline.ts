@@ -6,14 +6,15 @@ import {
   type Evidence,
   type Topic,
 } from '@astro/contract';
-import * as readings from '@astro/readings';
 import {
   applyEdits,
   distressReply,
+  evidenceFor,
   falsePlacementsIn,
   followUpsFor,
   isDistress,
   lifeStageOf,
+  literally,
   placementFilter,
   wordsFor,
   type Edit,
@@ -71,8 +72,7 @@ function additionsTo(
   offered: string[],
 ): Omit<Answer, 'text' | 'source'> & { lines: string[] } {
   const { question, history, asked = [], subject, language, today } = inquiry;
-  const { topic, evidence, requiredLines, relative, relativeGender, ...reading } =
-    readings.evidenceFor(inquiry);
+  const { topic, evidence, requiredLines, relative, relativeGender, ...reading } = evidenceFor(inquiry);
   const questions = [
     ...asked,
     ...history.flatMap(({ role, text }) => (role === 'user' ? text : [])),
@@ -107,7 +107,7 @@ async function checkedAnswer(
 
   function pass(edits: Edit[], ...lines: string[]): string {
     passed = applyEdits(passed, edits);
-    const text = [cleanText(withNames(passed, cast)), ...lines].join('\n\n');
+    const text = [cleanText(withNames(passed, cast, literally)), ...lines].join('\n\n');
     if (text.length > LIMITS.answerLength && countCharacters(text) > LIMITS.answerLength) {
       throw new AnswerFailure('model_failed');
     }

@@ -1,6 +1,7 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import { dateSchema, LIMITS } from '@astro/contract';
 import type { Forecast } from '@astro/jyotish';
+import { understand } from '@astro/readings';
 import {
   APICallError,
   extractReasoningMiddleware,
@@ -58,6 +59,14 @@ const toolsFor = (forecast: Forecast): ToolSet => ({
   }),
 });
 
+/** A model without the tool is given the day that the question names. */
+function dayAskedAbout({ question, forecast, ...setting }: Inquiry): string {
+  const { span } = understand(question, setting);
+  return span && span.from === span.to && span.from !== setting.today
+    ? `\n\n${otherDay(forecast, span.from)}`
+    : '';
+}
+
 /** Calls to the model for one answer: two rounds of the tool, then the text. */
 const MOST_STEPS = 3;
 
@@ -104,11 +113,11 @@ export function modelAnswerer({ baseUrl, model: modelId, apiKey }: Endpoint): An
     throw new AnswerFailure('model_failed');
   }
 
-  async function* replyWithAnyTools(prompt: Prompt, call: Call, forecast: Forecast): AsyncGenerator<string> {
+  async function* replyWithAnyTools(prompt: Prompt, call: Call, inquiry: Inquiry): AsyncGenerator<string> {
     let begun = false;
     if (takesTools) {
       try {
-        for await (const text of reply(prompt, call, toolsFor(forecast))) {
+        for await (const text of reply(prompt, call, toolsFor(inquiry.forecast))) {
           begun = true;
           yield text;
         }
@@ -117,7 +126,7 @@ export function modelAnswerer({ baseUrl, model: modelId, apiKey }: Endpoint): An
         if (begun || !mayRefuseTools(error) || !(await call.mayCallAgain())) throw error;
       }
     }
-    yield* reply(prompt, call);
+    yield* reply({ ...prompt, system: prompt.system + dayAskedAbout(inquiry) }, call);
     // Only now is it known that the tool was the cause.
     takesTools = false;
   }
@@ -128,7 +137,7 @@ export function modelAnswerer({ baseUrl, model: modelId, apiKey }: Endpoint): An
       const cast = castOf(inquiry);
       const prompt = promptFor(inquiry, cast);
       try {
-        yield* splitTrailer(marked(replyWithAnyTools(prompt, call, inquiry.forecast), cast));
+        yield* splitTrailer(marked(replyWithAnyTools(prompt, call, inquiry), cast));
       } catch (error) {
         throw error instanceof AnswerFailure ? error : new AnswerFailure('model_failed', error);
       }

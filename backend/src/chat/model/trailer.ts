@@ -8,7 +8,7 @@ export const MARKER = '[[FOLLOW-UPS]]';
 const WORDS = '[Ff](?:ollow|OLLOW)[ _\\-\u2011]?[Uu][Pp][Ss]?(?: [Qq](?:uestions|UESTIONS))?';
 const ANY_MARKER = [
   `[*_]*\\[\\[? ?${WORDS}(?= ?\\])`,
-  '[*_]*\\bFOLLOW[ _-]?UPS',
+  '[ *_#<[]*(?<![A-Za-z])FOLLOW[ _-]?UPS',
   `(?<=^|\\n)[ *_#>\\[<-]*${WORDS}[ *_\\]>]*(?=[:：\\n])`,
 ].join('|');
 const SPELLINGS = ['followupsquestions', 'followupquestions'];
