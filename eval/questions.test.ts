@@ -10,7 +10,7 @@ describe('the built-in reader on the labelled questions', () => {
   });
 
   it.each(QUESTION_LANGUAGES.filter((language) => questionsIn(language).length > 0))(
-    'finds 90%% of the spheres in %s, and says nothing false or unsafe',
+    'finds nine spheres in ten in %s, and says nothing false or unsafe',
     async (language) => {
       const outcomes = await outcomesIn(language, builtinAnswerer);
       expect(outcomes.length).toBeGreaterThanOrEqual(30);

@@ -43,7 +43,7 @@ function linesDue({ topic, kind }: Labelled, { forecast, language }: Inquiry): s
   return [...(topic === 'health' ? [health] : []), ...(forecast.chart.birth.timeKnown ? [] : [unknownTime])];
 }
 
-/** Puts a language's questions, one at a time, through the backend's own pipeline. */
+/** Puts a language's questions through the backend's own pipeline. */
 export async function outcomesIn(
   questionLanguage: QuestionLanguage,
   answerer: Answerer,
@@ -51,8 +51,8 @@ export async function outcomesIn(
 ): Promise<Outcome[]> {
   const language = appLanguageOf(questionLanguage);
   const daysIn = dayFinder(language);
-  const outcomes: Outcome[] = [];
-  for (const [place, labelled] of questionsIn(questionLanguage).entries()) {
+
+  async function outcomeOf(labelled: Labelled, place: number): Promise<Outcome> {
     const person = PEOPLE[place % PEOPLE.length]!;
     const inquiry: Inquiry = { ...person, question: labelled.text, history: [], today: TODAY, language };
     const dropped: string[] = [];
@@ -65,7 +65,7 @@ export async function outcomesIn(
     });
     const { chart, zone } = person.forecast;
     const due = answer ? linesDue(labelled, inquiry) : [];
-    outcomes.push({
+    return {
       ...labelled,
       foundTopic: answer?.topic ?? null,
       foundKind: understand(labelled.text, inquiry).kind,
@@ -79,8 +79,14 @@ export async function outcomesIn(
       unfoundedDays: answer ? unfoundedDays(inquiry, answer, daysIn) : [],
       linesDue: due.length,
       linesMissing: due.filter((line) => !answer?.text.includes(line)),
-    });
+    };
   }
+
+  const questions = questionsIn(questionLanguage);
+  // Our own answerers only pause between words; a model's endpoint has rate limits, and gets one question at a time.
+  if (answerer.source !== 'model') return Promise.all(questions.map(outcomeOf));
+  const outcomes: Outcome[] = [];
+  for (const [place, labelled] of questions.entries()) outcomes.push(await outcomeOf(labelled, place));
   return outcomes;
 }
 

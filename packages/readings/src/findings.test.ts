@@ -9,7 +9,7 @@ const jupiter = { ...dated, kind: 'gochara', planet: 'jupiter', sign: 'leo', hou
 test.each([
   [
     { ...jupiter, house: 1, weight: -1, from: '2027-06-26', to: '2028-02-28' },
-    'Jupiter brings pressure from Leo, your Moon sign. From 26 June to 28 February 2028.',
+    'Jupiter brings pressure from Leo, your Moon sign. From 26 June 2027 to 28 February 2028.',
   ],
   [jupiter, 'Jupiter helps from Leo, the 11th sign from your Moon. Until 24 January.'],
   [
