@@ -1,13 +1,8 @@
 import { LIMITS, type Question } from '@astro/contract';
-import { forecastFor } from '@astro/jyotish';
 import { isDistress } from '@astro/readings';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Db } from '../db';
-import { profiles, threads, type MessageRow } from '../db/schema';
-import { ApiError, invalidFields } from '../errors';
-import { loadMatch } from '../matches';
-import { chartedProfile, subjectOf } from '../profiles/load';
+import type { MessageRow } from '../db/schema';
+import { ApiError } from '../errors';
 import { builtinAnswerer, type Answerer } from './answerers';
 import { SIMULATED } from './answerers/standin';
 import {
@@ -18,6 +13,7 @@ import {
   type Exchange,
   type NewThread,
 } from './exchanges';
+import { loadGrounds } from './grounds';
 import type { Inquiry } from './inquiry';
 import { takeModelCall, takeQuestion, type Asker } from './quota';
 
@@ -28,52 +24,6 @@ export interface Admitted {
   thread: NewThread;
   attempt: string | null;
   remaining: number;
-}
-
-/** The thread as it is or will be. Refuses another account's. */
-async function threadFor(
-  db: Db,
-  { user }: Asker,
-  id: string,
-  question: Question,
-): Promise<NewThread & { exists: boolean }> {
-  const [stored] = await db.select().from(threads).where(eq(threads.id, id));
-  if (stored && stored.userId !== user.id) throw new ApiError('not_found');
-  const { profileId, matchId = null } = stored ?? question;
-  return { id, userId: user.id, profileId, matchId, exists: stored !== undefined };
-}
-
-/** The charts that the question is about. Refuses another account's, and any but the thread's own. */
-async function groundsFor(
-  db: Db,
-  asker: Asker,
-  thread: NewThread,
-  question: Question,
-): Promise<Omit<Inquiry, 'question' | 'history'>> {
-  const { user, today } = asker;
-  const { profileId } = question;
-  const matchId = question.matchId ?? thread.matchId;
-  const { id, name, relation, birthDate, gender } = profiles;
-  const [profile, family, match] = await Promise.all([
-    chartedProfile(db, user.id, profileId),
-    db
-      .select({ id, name, relation, birthDate, gender })
-      .from(profiles)
-      .where(eq(profiles.userId, user.id))
-      .orderBy(profiles.seq),
-    matchId ? loadMatch(db, asker, matchId) : undefined,
-  ]);
-  if (profileId !== thread.profileId || (match && match.base.id !== profileId))
-    throw invalidFields({ profileId: 'invalid' });
-  if (matchId !== thread.matchId) throw invalidFields({ matchId: 'invalid' });
-  return {
-    today,
-    language: user.language,
-    forecast: forecastFor(profile.chart, user.zone),
-    subject: { ...subjectOf(profile, today), id: profileId },
-    family: family.map((row) => ({ ...subjectOf(row, today), id: row.id, gender: row.gender })),
-    match: match?.partners,
-  };
 }
 
 /** What is stored under this question's id. Refuses one of another thread, and one that is still being answered. */
@@ -99,9 +49,9 @@ export async function admit(
 ): Promise<Admitted | { finished: MessageRow }> {
   const { db, clock } = context;
   const saving = asker.user.saveChats && question.save !== false;
-  const { exists, ...thread } = await threadFor(db, asker, threadId, question);
-  const grounds = await groundsFor(db, asker, thread, question);
-  const earlier = saving ? await earlierExchange(context, asker, threadId, question.id) : undefined;
+  const { thread, exists, isKnownId, grounds } = await loadGrounds(db, asker, threadId, question);
+  const earlier =
+    saving && isKnownId ? await earlierExchange(context, asker, threadId, question.id) : undefined;
   if (earlier?.answer.status === 'done') return { finished: earlier.answer };
 
   const text = earlier?.question.text ?? question.text;

@@ -40,23 +40,27 @@ export async function pastOf(
   before?: MessageRow,
 ): Promise<{ history: HistoryMessage[]; asked: string[] }> {
   const { role, text, status, seq } = messages;
-  const newest = (kind: ReturnType<typeof and>, count: number) =>
-    db
-      .select({ role, text, status })
-      .from(messages)
-      .where(and(eq(messages.threadId, threadId), kind))
-      .orderBy(desc(seq))
-      .limit(count);
-  const [recent, questions] = await Promise.all([
-    newest(before && lt(seq, before.seq), LIMITS.historyMessages * 3),
-    newest(eq(role, 'user'), REMEMBERED),
-  ]);
+  // Only the questions and the latest answers are needed whole.
+  const isRecent = sql`row_number() over (order by ${seq} desc) <= ${LIMITS.historyMessages * 3}`;
+  const recent = await db
+    .select({
+      role,
+      status,
+      text: sql<string>`case when ${role} = 'user' or ${isRecent} then ${text} else '' end`,
+    })
+    .from(messages)
+    .where(and(eq(messages.threadId, threadId), before && lt(seq, before.seq)))
+    .orderBy(desc(seq))
+    .limit(REMEMBERED);
   const answered = recent.filter(
     (row, at) => (row.role === 'user' ? recent[at - 1] : row)?.status === 'done',
   );
   return {
-    history: answered.slice(0, LIMITS.historyMessages).reverse(),
-    asked: questions.map((row) => row.text),
+    history: answered
+      .slice(0, LIMITS.historyMessages)
+      .filter((row) => row.text)
+      .reverse(),
+    asked: recent.flatMap((row) => (row.role === 'user' ? row.text : [])),
   };
 }
 

@@ -7,9 +7,10 @@ import { found } from '../errors';
 import { pageOf, readCursor } from '../http/paging';
 
 const TITLE_LENGTH = 80;
+const GRAPHEMES = new Intl.Segmenter();
 
 export function titleOf(question: string): string {
-  const characters = Array.from(new Intl.Segmenter().segment(cleanLine(question).slice(0, TITLE_LENGTH * 4)));
+  const characters = Array.from(GRAPHEMES.segment(cleanLine(question).slice(0, TITLE_LENGTH * 4)));
   const title = characters
     .slice(0, TITLE_LENGTH)
     .map(({ segment }) => segment)

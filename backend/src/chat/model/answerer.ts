@@ -8,6 +8,7 @@ import {
   streamText,
   tool,
   wrapLanguageModel,
+  zodSchema,
   type ModelMessage,
   type ToolSet,
 } from 'ai';
@@ -45,7 +46,7 @@ export function promptFor(inquiry: Inquiry, cast: Member[] = castOf(inquiry)): P
   };
 }
 
-const dayInput = z.object({ date: dateSchema.describe('YYYY-MM-DD') });
+const dayInput = zodSchema(z.object({ date: dateSchema.describe('YYYY-MM-DD') }));
 const LAST_DAY = '2100-12-31';
 
 const toolsFor = (forecast: Forecast): ToolSet => ({

@@ -1,21 +1,25 @@
-import { NAMES, PLANETS, SPHERES, type LocalDate, type Span } from '@astro/contract';
+import { DAY_MS, NAMES, PLANETS, SPHERES, type LocalDate, type Span } from '@astro/contract';
 import {
   colourOn,
   houseFrom,
   nextGreenRun,
   periodsOn,
+  saturnPhaseOf,
+  skyOn,
   stretchesAhead,
-  themeOn,
   transitsOn,
   type BirthChart,
   type Forecast,
 } from '@astro/jyotish';
 import { wordsFor } from '@astro/readings';
+import { LRUCache } from 'lru-cache';
 import type { Member } from '../cast';
 import type { Inquiry } from '../inquiry';
 import { matchSection } from './match-brief';
 
 const { planets, signs, nakshatras, spheres } = NAMES.en;
+
+const WEEKDAY = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
 const during = ({ from, to }: Span): string => `${from} to ${to}`;
 const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(', ');
@@ -54,7 +58,7 @@ function birthSection(chart: BirthChart, today: LocalDate): string {
 
 function periodSection(forecast: Forecast, date: LocalDate): string {
   const { major, sub, subSub } = periodsOn(forecast, date);
-  const { saturnPhase } = themeOn(forecast, date);
+  const saturnPhase = saturnPhaseOf(forecast.chart.planets.moon.sign, skyOn(forecast, date).saturn.sign);
   const isSadeSati = saturnPhase !== 'kantaka' && saturnPhase !== 'ashtama';
   return [
     '# Running periods',
@@ -68,7 +72,7 @@ function periodSection(forecast: Forecast, date: LocalDate): string {
 
 /** One day for this chart: today in the brief, and any other through the tool. */
 export function daySection(forecast: Forecast, date: LocalDate): string {
-  const weekday = new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  const weekday = WEEKDAY.format(Date.parse(date));
   const transits = transitsOn(forecast, date).map(
     ({ planet, sign, house, houseFromMoon, favourable, offsetBy, retrograde, movesOn }) =>
       `${planets[planet]}: ${joined(
@@ -96,6 +100,22 @@ function yearSection(forecast: Forecast, today: LocalDate): string {
   return ['# The next 12 months (green is favourable, amber mixed, red calls for care)', ...lines].join('\n');
 }
 
+const remembered = new LRUCache<string, string>({ max: 2000, ttl: DAY_MS });
+
+/** Reading a year takes longer than all the rest of a brief, and a day's questions share it. */
+function timeSections(forecast: Forecast, today: LocalDate): string {
+  const key = JSON.stringify([forecast.chart.birth, forecast.zone, today]);
+  const sections =
+    remembered.get(key) ??
+    [
+      periodSection(forecast, today),
+      `Today is ${today}.\n${daySection(forecast, today)}`,
+      yearSection(forecast, today),
+    ].join('\n\n');
+  remembered.set(key, sections);
+  return sections;
+}
+
 /** The facts of one chart on one day. What changes least comes first, so that an endpoint can cache it. */
 export function briefOf({ forecast, today }: Inquiry, cast: Member[], named: Member[]): string {
   const others = named.filter(({ chart }) => !chart);
@@ -103,9 +123,7 @@ export function briefOf({ forecast, today }: Inquiry, cast: Member[], named: Mem
     ['# People', ...cast.filter(({ chart }) => chart).map(personLine)].join('\n'),
     birthSection(forecast.chart, today),
     matchSection(cast),
-    periodSection(forecast, today),
-    `Today is ${today}.\n${daySection(forecast, today)}`,
-    yearSection(forecast, today),
+    timeSections(forecast, today),
     others.length > 0 && ['# Also named; their charts are not given', ...others.map(personLine)].join('\n'),
   ]
     .filter(Boolean)
