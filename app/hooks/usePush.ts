@@ -42,7 +42,9 @@ export function usePush(): PushState {
 
   useEffect(() => {
     if (permission !== 'granted' || !online || savedToken === undefined) return;
-    void service.getToken().then((pushToken) => pushToken !== savedToken && updateUser({ pushToken }));
+    void service.getToken().then((pushToken) => {
+      if (pushToken !== savedToken) void updateUser({ pushToken });
+    });
   }, [service, permission, online, savedToken, updateUser]);
 
   async function ask(): Promise<Permission> {

@@ -4,12 +4,19 @@ import { PNG, type ImageOutcome } from './imageFile';
 // The browser reads a download's address some time after the click.
 const DOWNLOAD_GRACE_MS = 60_000;
 
+// Safari on a phone leaves a larger canvas blank.
+const MOST_PIXELS = 16_000_000;
+
+/** Calls view-shot's own browser engine, since view-shot cannot set the scale. It is fetched on first use. */
 async function capture(view: View, name: string): Promise<File> {
-  // Fetched on first use: it is a fifth of a megabyte that most visits never need.
-  const { captureRef } = await import('react-native-view-shot');
+  const { default: html2canvas } = await import('html2canvas');
   await document.fonts.ready;
-  const picture = await fetch(await captureRef(view, { format: 'png', result: 'data-uri' }));
-  return new File([await picture.blob()], `${name}.png`, { type: PNG });
+  const element = view as unknown as HTMLElement;
+  const scale = Math.min(2, Math.sqrt(MOST_PIXELS / (element.offsetWidth * element.offsetHeight)));
+  const canvas = await html2canvas(element, { scale, logging: false });
+  const picture = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, PNG));
+  if (!picture) throw new Error('The canvas could not be encoded.');
+  return new File([picture], `${name}.png`, { type: PNG });
 }
 
 function download(file: File): ImageOutcome {

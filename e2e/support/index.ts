@@ -2,3 +2,5 @@ export { accessFaults } from './axe';
 export { setUpSite } from './site';
 export * from './steps';
 export * from './profile';
+export * from './alerts';
+export * from './matches';

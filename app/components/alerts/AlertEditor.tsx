@@ -1,6 +1,6 @@
 import { addDays, GOALS, type AlertRule } from '@astro/contract';
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { FailureBanner, OfflineBanner } from '@/components/shell/banners';
 import { DeleteDialog } from '@/components/shell/DeleteDialog';
@@ -41,7 +41,6 @@ export function AlertEditor({ rule }: { rule?: AlertRule }): ReactElement {
   const [submitted, setSubmitted] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const guard = useLeaveGuard(!shallowEqual(draft, initial));
-  const scroll = useRef<ScrollView>(null);
 
   // A rule that stopped only because its date passed starts again with a new one.
   const active = !rule || rule.active || hasEnded(rule, today);
@@ -56,17 +55,13 @@ export function AlertEditor({ rule }: { rule?: AlertRule }): ReactElement {
 
   async function save(): Promise<void> {
     setSubmitted(true);
-    if (errors.customText) scroll.current?.scrollTo({ y: 0 });
     if (!input) return;
     const { data } = await (rule ? updateAlert({ ...input, id: rule.id }) : createAlert(input));
     if (data) leave();
   }
 
   return (
-    <Screen
-      header={<BackHeader title={t(rule ? 'alerts.editTitle' : 'alerts.newTitle')} />}
-      scrollRef={scroll}
-    >
+    <Screen header={<BackHeader title={t(rule ? 'alerts.editTitle' : 'alerts.newTitle')} />}>
       <OfflineBanner />
       <ProfileChoices
         label={t('alerts.profile')}

@@ -1,9 +1,11 @@
 import { alertTopicQuerySchema, countCharacters, LIMITS, type FieldError } from '@astro/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Banner, Field, Text } from '@/components/ui';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Field, Text, useReveal } from '@/components/ui';
 import { useI18n } from '@/i18n';
 import { useAlertTopicQuery } from '@/store/api';
+import { space } from '@/theme';
 
 const PAUSE_MS = 300;
 
@@ -22,12 +24,19 @@ export function CustomGoal({ value, error, onChange }: CustomGoalProps): ReactEl
     return () => clearTimeout(timer);
   }, [value]);
 
+  // The Save button is a screen further down.
+  const reveal = useReveal();
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (error) reveal(view.current);
+  }, [error, reveal]);
+
   const text = alertTopicQuerySchema.safeParse({ customText: settled }).data?.customText;
   const { data, isError } = useAlertTopicQuery(text ?? skipToken);
   const topic = text && !isError ? data?.topic : undefined;
   const left = LIMITS.customAlertLength - countCharacters(value);
   return (
-    <>
+    <View ref={view} style={styles.stack}>
       <Field
         label={t('alerts.customText')}
         placeholder={t('alerts.customPlaceholder')}
@@ -45,6 +54,8 @@ export function CustomGoal({ value, error, onChange }: CustomGoalProps): ReactEl
       ) : (
         topic && <Banner kind="success" text={t('alerts.matched', { sphere: names.spheres[topic] })} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.md } });

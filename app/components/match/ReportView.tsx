@@ -21,6 +21,9 @@ export function ReportView({ report, actions }: { report: Report; actions: React
       </Text>
       <Scores columns={columns} />
       {actions}
+      <Section title={t('match.factors')}>
+        <Factors columns={columns} />
+      </Section>
       <Section title={t('match.details')}>
         <ScrollView
           horizontal
@@ -34,9 +37,6 @@ export function ReportView({ report, actions }: { report: Report; actions: React
             <Findings key={column.partnerId} column={column} style={{ width }} />
           ))}
         </ScrollView>
-      </Section>
-      <Section title={t('match.factors')}>
-        <Factors columns={columns} />
       </Section>
     </>
   );

@@ -47,10 +47,15 @@ export function Scores({ columns, roomy }: TableProps): ReactElement {
             <View accessible role="img" aria-label={t('match.score', { name, score })}>
               <ScoreRing score={score} size={ring} />
             </View>
-            <Text variant={narrow ? 'smallStrong' : 'heading'} center style={styles.name}>
+            <Text
+              variant={narrow ? 'smallStrong' : 'heading'}
+              center
+              numberOfLines={narrow ? 1 : undefined}
+              style={styles.name}
+            >
               {name}
             </Text>
-            <Text variant={narrow ? 'caption' : 'body'} tone="lavender" center>
+            <Text variant={narrow ? 'caption' : 'body'} tone="lavender" center style={styles.points}>
               {t('match.points', { points: format.number(points), most: TOTAL_POINTS })}
             </Text>
           </View>
@@ -130,7 +135,9 @@ const styles = StyleSheet.create({
   // Two cards' padding and the gap between them: the cells then stand over the cards of findings.
   roomy: { gap: 2 * space.lg + space.md },
   cell: { flex: 1, minWidth: 0 },
-  score: { alignItems: 'center' },
+  score: { flexGrow: 1, alignItems: 'center' },
+  // Level with its neighbours, however tall their names are.
+  points: { marginTop: 'auto' },
   name: { marginTop: space.sm },
   factors: { gap: space.xl },
   factor: { gap: space.md },

@@ -22,6 +22,8 @@ export function ProfilesGroup(): ReactElement {
         <View key={profile.id} style={styles.line}>
           <Row
             leading={<Avatar name={profile.name} size={size.disc} />}
+            // Named by its own text: a label would leave out the avatar's initial, which voice control can see.
+            aria-label={undefined}
             title={profile.name}
             subtitle={`${t(`profile.relations.${profile.relation}`)} · ${format.date(profile.birthDate)}`}
             trailing={profile.relation === 'self' ? undefined : null}

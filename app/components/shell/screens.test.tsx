@@ -6,17 +6,7 @@ import { CATALOGS } from '@/i18n/catalogs';
 import { renderApp } from '@/test/app';
 import { backend, refusal } from '@/test/backend';
 import { sample } from '@/test/sample';
-
-// Each step waits for the request that it starts.
-const settled = () => act(() => jest.advanceTimersByTimeAsync(0));
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settled();
-}
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await settled();
-}
+import { press, type } from '@/test/steps';
 
 /** Answers the system's picker: a dialog on Android, wheels in a sheet on iOS. */
 async function pick(field, moment) {
