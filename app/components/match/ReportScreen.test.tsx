@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { captureRef } from 'react-native-view-shot';
 import { safeFileName } from '@/services/imageFile';
 import { renderApp } from '@/test/app';
