@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   cleanText,
   countCharacters,
@@ -119,6 +120,8 @@ async function checkedAnswer(
     call.signal.throwIfAborted();
     if ('followUps' in piece) offered = piece.followUps;
     else pass(filter.push(piece.text));
+    // Pieces that came together would otherwise keep the first from the socket until the whole answer is stored.
+    await nextTurn();
   }
   call.signal.throwIfAborted();
   const body = pass(filter.end());
