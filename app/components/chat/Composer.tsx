@@ -97,7 +97,7 @@ export function Composer({ threadId, waiting, onAsk }: ComposerProps): ReactElem
         />
         <IconButton
           icon="arrow-up"
-          variant="primary"
+          variant={sendable ? 'primary' : 'outline'}
           label={t('chat.send')}
           disabled={!sendable}
           onPress={send}

@@ -18,7 +18,7 @@ export const chat = {
 
   // An empty chat.
   welcomeTitle: 'What is on your mind?',
-  welcomeText: 'Ask in your own words, in any language.',
+  welcomeText: 'Ask in your own words.',
   // Questions that the user can tap to send, in their own voice: by the age of the profile, and for a match.
   starters: {
     minor: {
