@@ -1,7 +1,7 @@
 // Stand-ins for the native modules that every screen needs. A test mocks any other that it touches.
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { backend } from './backend';
 import { phone } from './phone';
 

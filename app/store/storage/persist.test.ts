@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { backend, refusal } from '@/test/backend';
 import { phone } from '@/test/phone';
 import { sample, STORAGE_V1 } from '@/test/sample';
