@@ -58,15 +58,17 @@ async function* pagesOf(db: Db, batch: Batch): AsyncGenerator<AlertRuleRow[]> {
   }
 }
 
-/** By profile, in the zone that its owner last reported. One whose chart is pending has none. */
-async function forecastsFor(db: Db, rules: AlertRuleRow[]): Promise<Map<string, Forecast>> {
+/** The page's profiles, with the zone that each owner last reported. One whose chart is pending is left out. */
+async function profilesOf(db: Db, page: AlertRuleRow[]) {
+  const rules = new Map(page.map(({ profileId }) => [profileId, [] as AlertRuleRow[]]));
+  for (const rule of page) rules.get(rule.profileId)?.push(rule);
   const rows = await db
     .select({ id: charts.profileId, chart: charts.chart, zone: users.zone })
     .from(charts)
     .innerJoin(profiles, eq(profiles.id, charts.profileId))
     .innerJoin(users, eq(users.id, profiles.userId))
-    .where(inArray(charts.profileId, [...new Set(rules.map(({ profileId }) => profileId))]));
-  return new Map(rows.map(({ id, chart, zone }) => [id, forecastFor(chart, zone)]));
+    .where(inArray(charts.profileId, [...rules.keys()]));
+  return rows.map((row) => ({ ...row, rules: rules.get(row.id) ?? [] }));
 }
 
 function newWindow(rule: AlertRuleRow, forecast: Forecast, today: LocalDate): Span | null {
@@ -81,29 +83,31 @@ export async function scanBatch({ db, clock, log }: Context, batch: Batch): Prom
   const now = clock();
   const tally = { rules: 0, hits: 0, failed: 0 };
 
-  for await (const rules of pagesOf(db, batch)) {
-    const forecasts = await forecastsFor(db, rules);
+  for await (const page of pagesOf(db, batch)) {
     const firings: Firing[] = [];
     const ended: AlertRuleRow[] = [];
 
-    for (const rule of rules) {
-      const { id, userId, revision, profileId } = rule;
-      const forecast = forecasts.get(profileId);
-      if (!forecast) continue;
-      try {
-        const today = dateInZone(now, forecast.zone);
-        const window = newWindow(rule, forecast, today);
-        if (window) firings.push({ id, userId, revision, today, ...window });
-        else if (hasEnded(rule, today)) ended.push(rule);
-      } catch (err) {
-        tally.failed++;
-        log.error({ err, ruleId: id }, 'an alert rule could not be read');
+    for (const { chart, zone, rules } of await profilesOf(db, page)) {
+      // One forecast at a time: a whole page of them kept the garbage collector as busy as the scoring.
+      const forecast = forecastFor(chart, zone);
+      for (const rule of rules) {
+        const { id, userId, revision } = rule;
+        try {
+          const today = dateInZone(now, zone);
+          const window = newWindow(rule, forecast, today);
+          if (window) firings.push({ id, userId, revision, today, ...window });
+          else if (hasEnded(rule, today)) ended.push(rule);
+        } catch (err) {
+          tally.failed++;
+          log.error({ err, ruleId: id }, 'an alert rule could not be read');
+        }
       }
     }
 
-    tally.rules += rules.length;
+    tally.rules += page.length;
     tally.hits += await fireRules(db, firings);
     await endRules(db, ended);
+    log.debug(tally, 'scanned a page of alerts');
     // The embedded database answers without a turn of the event loop, which would starve requests.
     await setImmediate();
   }

@@ -1,10 +1,9 @@
 import { dateInZone, isZone, type LocalDate } from '@astro/contract';
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Db } from '../db';
-import { countOneMore } from '../db/counters';
-import { requestRates, sessions, users, type UserRow } from '../db/schema';
+import { sessions, users, type UserRow } from '../db/schema';
 import { ApiError, invalidFields } from '../errors';
 import type { Api } from '../http/routes';
 import { hashOf } from './hash';
@@ -21,28 +20,20 @@ declare module 'fastify' {
   }
 }
 
-/** Finds the session and counts the request against its account, in one statement. */
+/** Finds the session and counts the request against its account, with `use_session` of db/schema/custom.sql. */
 function prepareLookUp(db: Db) {
-  const now = sql`${sql.placeholder('now')}::timestamptz`;
-  const counted = db.$with('counted').as(
-    db
-      .insert(requestRates)
-      .select(
-        sql`select user_id, 1, ${now} + interval '1 minute' from ${sessions}
-            where id = ${sql.placeholder('id')} and expires_at > ${now}`,
-      )
-      .onConflictDoUpdate({
-        target: requestRates.userId,
-        set: countOneMore(requestRates, sql`${requestRates.expiresAt} <= ${now}`),
-      })
-      .returning({ userId: requestRates.userId, count: requestRates.count }),
-  );
+  // Named as the table, so that its columns read as a user's row.
+  const used = db
+    .select({
+      account: sql`(account).*`,
+      expiresAt: sql`session_expires_at`.mapWith(sessions.expiresAt).as('expires_at'),
+      requests: sql<number>`requests`.as('requests'),
+    })
+    .from(sql`use_session(${sql.placeholder('id')}, ${sql.placeholder('now')})`)
+    .as('users');
   return db
-    .with(counted)
-    .select({ user: getTableColumns(users), expiresAt: sessions.expiresAt, requests: counted.count })
-    .from(counted)
-    .innerJoin(users, eq(users.id, counted.userId))
-    .innerJoin(sessions, and(eq(sessions.id, sql.placeholder('id')), gt(sessions.expiresAt, now)))
+    .select({ user: getTableColumns(users), expiresAt: used.expiresAt, requests: used.requests })
+    .from(used)
     .prepare('session');
 }
 

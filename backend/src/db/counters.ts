@@ -1,6 +1,5 @@
 import type { Instant } from '@astro/contract';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { counters } from './schema';
 import type { Db } from './types';
 
@@ -15,18 +14,6 @@ export interface Allowance {
   shortestMs?: number;
 }
 
-/** What an upsert sets, to count one more in a running period or to begin the next. */
-export function countOneMore(
-  table: { count: PgColumn; expiresAt: PgColumn },
-  expired: SQL,
-  nextExpiry: SQL = sql`excluded.expires_at`,
-): { count: SQL; expiresAt: SQL } {
-  return {
-    count: sql`case when ${expired} then 1 else ${table.count} + 1 end`,
-    expiresAt: sql`case when ${expired} then ${nextExpiry} else ${table.expiresAt} end`,
-  };
-}
-
 /** Uses one, in one statement, so that it is exact across processes. Gives what remains, or null if none did. */
 export async function takeOne(db: Db, allowance: Allowance, now: Instant): Promise<number | null> {
   const { key, limit, expiresAt, userId, shortestMs = 0 } = allowance;
@@ -38,7 +25,10 @@ export async function takeOne(db: Db, allowance: Allowance, now: Instant): Promi
     .values({ key, userId, count: 1, expiresAt: new Date(expiresAt) })
     .onConflictDoUpdate({
       target: counters.key,
-      set: countOneMore(counters, expired, nextExpiry),
+      set: {
+        count: sql`case when ${expired} then 1 else ${counters.count} + 1 end`,
+        expiresAt: sql`case when ${expired} then ${nextExpiry} else ${counters.expiresAt} end`,
+      },
       setWhere: sql`${expired} or ${counters.count} < ${limit}`,
     })
     .returning({ count: counters.count });

@@ -15,7 +15,10 @@ const inZone = (zone) => ({ headers: { 'x-time-zone': zone } });
 let account, profile;
 const get = (query = '', init) => account.get(`/profiles/${profile.id}/outlook${query}`, undefined, init);
 const read = (...parameters) => ok(get(...parameters));
-const storedRows = () => backend.query(`select revision from outlooks where profile_id = '${profile.id}'`);
+const storedRows = () =>
+  backend.query(
+    `select (outlook->>'revision')::int as revision from outlooks where profile_id = '${profile.id}'`,
+  );
 
 beforeEach(async () => {
   account = await backend.signIn();

@@ -18,18 +18,18 @@ function compose(profile: ChartedProfile, date: LocalDate, { language, zone }: U
   return { profileId, revision, ...composed, mindAnswers };
 }
 
-/** Stores nothing if the profile has been edited or deleted since it was read. */
+/** Stores nothing if the profile has been edited since it was read. `for share` waits for an edit under way. */
 async function store(db: Db, outlook: DailyOutlook, zone: string): Promise<void> {
   const { profileId, date, revision, language } = outlook;
   await db
     .insert(outlooks)
     .select(
-      sql`select id, ${date}::date, revision, ${language}, ${zone}, ${JSON.stringify(outlook)}::text::json
+      sql`select id, ${date}::date, user_id, ${language}, ${zone}, ${JSON.stringify(outlook)}::text::json
           from ${profiles} where id = ${profileId} and revision = ${revision} for share`,
     )
     .onConflictDoUpdate({
       target: [outlooks.profileId, outlooks.date],
-      set: { revision, language, zone, outlook: sql`excluded.outlook` },
+      set: { language, zone, outlook: sql`excluded.outlook` },
     });
 }
 
@@ -40,11 +40,10 @@ export function outlookReader(db: Db): OutlookReader {
   const stored = db
     .select({ outlook: outlooks.outlook })
     .from(outlooks)
-    .innerJoin(profiles, and(eq(profiles.id, outlooks.profileId), eq(profiles.revision, outlooks.revision)))
     .where(
       and(
         eq(outlooks.profileId, sql.placeholder('profileId')),
-        eq(profiles.userId, sql.placeholder('id')),
+        eq(outlooks.userId, sql.placeholder('id')),
         eq(outlooks.date, sql.placeholder('date')),
         eq(outlooks.language, sql.placeholder('language')),
         eq(outlooks.zone, sql.placeholder('zone')),

@@ -71,8 +71,9 @@ export const outlooks = pgTable(
   {
     profileId: profileKey(),
     date: date().notNull(),
-    // What the outlook was made from. It is served only while all three still hold.
-    revision: integer().notNull(),
+    /** The profile's own, so that serving an outlook needs no join. It goes with the profile. */
+    userId: uuid().notNull(),
+    // It is served only in the language and zone that it was made for. Editing the profile deletes it.
     language: text().$type<Language>().notNull(),
     zone: text().notNull(),
     outlook: json().$type<DailyOutlook>().notNull(),
