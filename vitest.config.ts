@@ -7,7 +7,14 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{packages,eval}/**/*.test.ts'] } },
-      { extends: true, test: { name: 'api', include: ['backend/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['backend/**/*.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.postgres.test.ts'],
+        },
+      },
       { extends: true, test: { name: 'browser', include: ['e2e/**/*.test.ts'], testTimeout: 120_000 } },
     ],
   },
