@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, apiPort: process.env.API_PORT },
 };
 
 export default config;

@@ -1,6 +1,6 @@
 import { LANGUAGES, NAMES, recordOf, type Language, type Names } from '@astro/contract';
 import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
-import * as plurals from 'make-plural/cardinals';
+import { de, en, es, fr, hi, ja, kn, ml, pt, ru, ta, te, zh } from 'make-plural/cardinals';
 import { createContext, use } from 'react';
 import { SLOT, type TextKey } from './catalog';
 import { CATALOGS } from './catalogs';
@@ -16,13 +16,15 @@ export interface Wording {
   format: Format;
 }
 
+const PLURAL_RULES = { en, hi, ta, te, kn, ml, es, pt, de, fr, zh, ja, ru };
+
 const i18n = new I18n(CATALOGS, { placeholder: SLOT, enableFallback: false });
 
 // One fixed object for each language, so that whatever was memoised on `t` is redone when the language changes.
 const WORDINGS = recordOf(LANGUAGES, (language): Wording => {
   i18n.pluralization.register(
     language,
-    pluralizerFrom({ pluralizer: plurals[language], includeZero: false }),
+    pluralizerFrom({ pluralizer: PLURAL_RULES[language], includeZero: false }),
   );
   return {
     language,

@@ -33,7 +33,6 @@ export function watchConnection(onChange: (online: boolean) => void): Connection
   // Left alone, the library probes a Google address.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl()}/health`,
-    reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     reachabilityShortTimeout: 60_000,
     useNativeReachability: false,

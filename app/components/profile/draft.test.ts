@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkDraft, draftOf, edited, offsetText, parseOffset } from './draft';
 
 const TODAY = '2027-01-06';
