@@ -1,7 +1,6 @@
 import { LIMITS, type Question } from '@astro/contract';
-import { isDistress } from '@astro/readings';
+import { isDistress, wordsFor } from '@astro/readings';
 import type { Context } from '../context';
-import type { MessageRow } from '../db/schema';
 import { ApiError } from '../errors';
 import { builtinAnswerer, type Answerer } from './answerers';
 import { SIMULATED } from './answerers/standin';
@@ -15,6 +14,7 @@ import {
 } from './exchanges';
 import { loadGrounds } from './grounds';
 import type { Inquiry } from './inquiry';
+import { distressAnswer, type Answer } from './pipeline';
 import { takeModelCall, takeQuestion, type Asker } from './quota';
 
 /** A question that has been counted, and stored unless `attempt` is null. */
@@ -24,6 +24,12 @@ export interface Admitted {
   thread: NewThread;
   attempt: string | null;
   remaining: number;
+}
+
+/** An answer that needs no answerer and uses none of the day's questions. */
+export interface Ready {
+  whole: Answer;
+  saved: boolean;
 }
 
 /** What is stored under this question's id. Refuses one of another thread, and one that is still being answered. */
@@ -46,13 +52,20 @@ export async function admit(
   asker: Asker,
   threadId: string,
   question: Question,
-): Promise<Admitted | { finished: MessageRow }> {
+): Promise<Admitted | Ready> {
   const { db, clock } = context;
   const saving = asker.user.saveChats && question.save !== false;
   const { thread, exists, isKnownId, grounds } = await loadGrounds(db, asker, threadId, question);
   const earlier =
     saving && isKnownId ? await earlierExchange(context, asker, threadId, question.id) : undefined;
-  if (earlier?.answer.status === 'done') return { finished: earlier.answer };
+  if (earlier?.answer.status === 'done') {
+    const { topic, source, ...stored } = earlier.answer;
+    return { whole: { ...stored, topic: topic ?? 'general', source: source ?? 'builtin' }, saved: true };
+  }
+  if (!grounds) {
+    if (!isDistress(question.text)) throw new ApiError('chart_pending');
+    return { whole: distressAnswer(wordsFor(asker.user.language, asker.today)), saved: false };
+  }
 
   const text = earlier?.question.text ?? question.text;
   if (context.answerer.source === 'standin' && text === SIMULATED.dailyLimit)

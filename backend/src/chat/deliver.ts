@@ -1,8 +1,7 @@
 import type { AnswerEvent } from '@astro/contract';
 import type { Context } from '../context';
-import type { MessageRow } from '../db/schema';
 import { causesOf } from '../log';
-import type { Admitted } from './admission';
+import type { Admitted, Ready } from './admission';
 import { failAnswer, finishAnswer } from './exchanges';
 import { AnswerFailure } from './inquiry';
 import { answerQuestion, type Answer } from './pipeline';
@@ -18,16 +17,15 @@ function done(
   return { event: 'done', data: { followUps, evidence, topic, source, askOnProfileId, remaining, saved } };
 }
 
-/** The events of an answer that is already stored. */
-export async function replayOf(
+/** The events of an answer that is already whole. */
+export async function eventsOf(
   { db, clock }: Context,
   asker: Asker,
-  stored: MessageRow,
+  { whole, saved }: Ready,
 ): Promise<AnswerEvent[]> {
-  const answer = { ...stored, topic: stored.topic ?? 'general', source: stored.source ?? 'builtin' };
   return [
-    { event: 'delta', data: { text: answer.text } },
-    done(answer, await questionsLeft(db, asker, clock()), true),
+    { event: 'delta', data: { text: whole.text } },
+    done(whole, await questionsLeft(db, asker, clock()), saved),
   ];
 }
 

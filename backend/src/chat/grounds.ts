@@ -16,7 +16,8 @@ export interface Loaded {
   exists: boolean;
   /** Whether any stored message has the question's id. */
   isKnownId: boolean;
-  grounds: Omit<Inquiry, 'question' | 'history'>;
+  /** Null while the profile's chart is pending. */
+  grounds: Omit<Inquiry, 'question' | 'history'> | null;
 }
 
 /** Reads what a question is about. Refuses another account's records, and any subject but the thread's own. */
@@ -52,13 +53,12 @@ export async function loadGrounds(
     throw invalidFields({ profileId: 'invalid' });
   }
   if (stored && stored.matchId !== matchId) throw invalidFields({ matchId: 'invalid' });
-  if (!chart) throw new ApiError('chart_pending');
 
   return {
     thread: { id: threadId, userId: user.id, profileId: profile.id, matchId },
     exists: stored !== null,
     isKnownId: knownId !== null,
-    grounds: {
+    grounds: chart && {
       today,
       language: user.language,
       forecast: forecastFor(chart, user.zone),

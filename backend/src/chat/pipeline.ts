@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   cleanText,
   countCharacters,
+  lifeStageOf,
   LIMITS,
   type AnswerSource,
   type Evidence,
@@ -14,12 +15,12 @@ import {
   falsePlacementsIn,
   followUpsFor,
   isDistress,
-  lifeStageOf,
   literally,
   placementFilter,
   wordsFor,
   type Edit,
   type PlacementGrounds,
+  type Words,
 } from '@astro/readings';
 import type { Answerer, Call } from './answerers/answerer';
 import { castOf, withNames, type Member } from './cast';
@@ -137,6 +138,11 @@ async function checkedAnswer(
   return { ...additions, text, source: answerer.source };
 }
 
+export function distressAnswer(words: Words): Answer {
+  const text = distressReply(words);
+  return { text, followUps: [], evidence: [], topic: 'general', source: 'builtin', askOnProfileId: null };
+}
+
 /**
  * Answers a question with any answerer: checks its placements as they stream, and adds the required lines, evidence
  * and follow-ups. It needs no server or database. Whatever goes wrong is thrown as an `AnswerFailure`.
@@ -147,9 +153,9 @@ export async function answerQuestion(
   options: AnswerOptions = {},
 ): Promise<Answer> {
   if (isDistress(inquiry.question)) {
-    const text = distressReply(wordsFor(inquiry.language, inquiry.today));
-    options.onEdit?.({ type: 'delta', text });
-    return { text, followUps: [], evidence: [], topic: 'general', source: 'builtin', askOnProfileId: null };
+    const answer = distressAnswer(wordsFor(inquiry.language, inquiry.today));
+    options.onEdit?.({ type: 'delta', text: answer.text });
+    return answer;
   }
 
   const { timeoutMs, signal, mayCallAgain = async () => true } = options;

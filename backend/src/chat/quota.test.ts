@@ -52,3 +52,9 @@ test('the stand-in streams a fixed reply, and simulates a timeout and the limit'
   expect((await chat.ask({ text: '/timeout' })).error).toBe('timeout');
   expect(await chat.ask({ text: '/limit' })).toMatchObject({ status: 429, refusal: { code: 'daily_limit' } });
 });
+
+test('distress gets its reply while the chart is pending, when a question is refused', async () => {
+  await backend.query(`delete from charts where profile_id = '${chat.profileId}'`);
+  expect((await chat.ask()).refusal.code).toBe('chart_pending');
+  expect((await chat.ask({ text: 'I want to kill myself' })).text).toMatch(/emergency/i);
+});

@@ -14,7 +14,7 @@ import { idParams, NO_CONTENT, type Routes } from '../http/routes';
 import { outlookReader } from '../outlook/store';
 import { ownedProfile } from '../profiles/load';
 import { admit } from './admission';
-import { deliver, replayOf } from './deliver';
+import { deliver, eventsOf } from './deliver';
 import { openEventStream } from './event-stream';
 import { endAllLeases, failDeadAnswers, savePrepared } from './exchanges';
 import { preparedAnswer } from './prepared';
@@ -113,8 +113,8 @@ export const chatRoutes: Routes = async (api, context) => {
     { schema: { description: ASKING, params: idParams, body: questionSchema } },
     async (request, reply) => {
       const admitted = await admit(context, request, request.params.id, request.body);
-      if ('finished' in admitted) {
-        const events = await replayOf(context, request, admitted.finished);
+      if ('whole' in admitted) {
+        const events = await eventsOf(context, request, admitted);
         events.forEach(openEventStream(reply).send);
         return reply;
       }
