@@ -1,4 +1,4 @@
-import { ageOn } from '@astro/contract';
+import { ageOn, lifeStageOf } from '@astro/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconDisc, Pill, Rise, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ export function Starters({ profileId, aboutMatch, onAsk }: StartersProps): React
   const { t } = useI18n();
   const online = useOnline();
   const today = useToday();
-  const stage = stageAt(ageOn(useProfile(profileId)?.birthDate ?? today, today));
+  const stage = lifeStageOf(ageOn(useProfile(profileId)?.birthDate ?? today, today));
   const group = aboutMatch ? 'match' : stage;
   // The last question about a match is about marrying.
   const shown = aboutMatch && stage === 'minor' ? ORDER.slice(0, -1) : ORDER;
@@ -45,8 +45,6 @@ export function Starters({ profileId, aboutMatch, onAsk }: StartersProps): React
     </ScrollView>
   );
 }
-
-const stageAt = (age: number) => (age < 18 ? 'minor' : age < 65 ? 'adult' : 'elder');
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.gutter },

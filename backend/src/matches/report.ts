@@ -1,5 +1,6 @@
 import {
   ageOn,
+  lifeStageOf,
   type Language,
   type LocalDate,
   type Match,
@@ -7,7 +8,7 @@ import {
   type MatchResult,
 } from '@astro/contract';
 import { compareCharts, type BirthChart, type Comparison } from '@astro/jyotish';
-import { describeComparison, lifeStageOf, wordsFor } from '@astro/readings';
+import { describeComparison, wordsFor } from '@astro/readings';
 import type { Db } from '../db';
 import { chartedProfiles, type ChartedProfile } from '../profiles/load';
 import { ownedMatch, type StoredMatch } from './store';

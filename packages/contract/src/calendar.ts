@@ -33,6 +33,11 @@ export function datesIn({ from, to }: Span): LocalDate[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
 }
 
+/** The days that two spans share, which the caller knows to overlap. */
+export function overlapOf(a: Span, b: Span): Span {
+  return { from: a.from > b.from ? a.from : b.from, to: a.to < b.to ? a.to : b.to };
+}
+
 /** Completed years. */
 export function ageOn(birthDate: LocalDate, date: LocalDate): number {
   const years = Number(date.slice(0, 4)) - Number(birthDate.slice(0, 4));

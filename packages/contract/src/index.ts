@@ -2,6 +2,7 @@ export * from './calendar';
 export * from './errors';
 export * from './keys';
 export * from './languages';
+export * from './lifeStage';
 export * from './limits';
 export * from './names';
 export * from './schemas/account';

@@ -1,8 +1,15 @@
-import { dayNumber, LIMITS, PLANETS, type Planet, type Span, type Sphere } from '@astro/contract';
+import {
+  dayNumber,
+  LIMITS,
+  PLANETS,
+  type LifeStage,
+  type Planet,
+  type Span,
+  type Sphere,
+} from '@astro/contract';
 import type { Finding } from '@astro/jyotish';
 import type { Catalog } from './catalogs';
 import type { Slots } from './slots';
-import type { LifeStage } from './subject';
 import { wordsFor, type Words } from './words';
 
 export type Tone = 'helps' | 'hinders';

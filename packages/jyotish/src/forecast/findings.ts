@@ -1,13 +1,14 @@
 import {
   dateOfDay,
   dayNumber,
+  overlapOf,
   SPHERES,
   type LocalDate,
   type Span,
   type Sphere,
   type Topic,
 } from '@astro/contract';
-import { daysInSign, noonOf } from './almanac';
+import { datesInSign, noonOf } from './almanac';
 import { colourOf, colourOfDay, scoreOfDay } from './colours';
 import { readDay, type Forecast, type Influence } from './forecast';
 import { periodsOn } from './periods';
@@ -32,9 +33,9 @@ function datesOf(forecast: Forecast, fact: Fact, day: number): Span {
     const holdsOn = (other: number): boolean => noonOf(zone, other).sky.moon.nakshatra === fact.nakshatra;
     return spanOf({ first: holdsOn(day - 1) ? day - 1 : day, last: holdsOn(day + 1) ? day + 1 : day });
   }
-  const stay = daysInSign(zone, day, fact.planet);
-  const other = 'by' in fact ? daysInSign(zone, day, fact.by) : stay;
-  return spanOf({ first: Math.max(stay.first, other.first), last: Math.min(stay.last, other.last) });
+  const stay = datesInSign(zone, day, fact.planet);
+  const other = 'by' in fact ? datesInSign(zone, day, fact.by) : stay;
+  return overlapOf(stay, other);
 }
 
 function weightOf({ chart }: Forecast, sphere: Sphere, fact: Fact): number {

@@ -1,8 +1,13 @@
 import { dateOfDay, dayNumber, type LocalDate, type Span, type Topic } from '@astro/contract';
-import type { Days } from './almanac';
 import { colourOf, colourOfDay, scoreOfDay } from './colours';
 import type { Forecast } from './forecast';
 import type { Stretch } from './types';
+
+/** Days by number, both ends included. */
+export interface Days {
+  first: number;
+  last: number;
+}
 
 const YEAR_DAYS = 365;
 const SHORTEST_STRETCH = 14;

@@ -1,4 +1,13 @@
-import { dateInZone, dayNumber, PLANETS, type Instant, type LocalDate, type Planet } from '@astro/contract';
+import {
+  dateInZone,
+  dayNumber,
+  overlapOf,
+  PLANETS,
+  type Instant,
+  type LocalDate,
+  type Planet,
+  type Span,
+} from '@astro/contract';
 import { saturnPhaseOf } from '../chart';
 import { houseFrom, skyAt, stayAround, type Stay } from '../sky';
 import { noonOf } from './almanac';
@@ -68,7 +77,9 @@ export function themeOn(forecast: Forecast, date: LocalDate): Theme {
     jupiter,
     saturn,
     saturnPhase: saturnPhaseOf(forecast.chart.planets.moon.sign, saturn.sign),
-    from: [periods.subSub.from, jupiter.entered, saturn.entered].reduce((a, b) => (a > b ? a : b)),
-    to: [periods.subSub.to, jupiter.movesOn, saturn.movesOn].reduce((a, b) => (a < b ? a : b)),
+    ...[jupiter, saturn].reduce<Span>(
+      (span, { entered, movesOn }) => overlapOf(span, { from: entered, to: movesOn }),
+      periods.subSub,
+    ),
   };
 }

@@ -1,6 +1,6 @@
-import type { Span, Topic } from '@astro/contract';
+import { lifeStageOf, type Span, type Topic } from '@astro/contract';
 import type { Watch } from '@astro/jyotish';
-import { lifeStageOf, type Subject } from '../subject';
+import type { Subject } from '../subject';
 import type { Words } from '../words';
 import type { MailText } from './code-mail';
 

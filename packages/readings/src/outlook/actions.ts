@@ -1,7 +1,6 @@
-import { dayNumber, PLANETS, type LocalDate, type Sphere } from '@astro/contract';
+import { dayNumber, PLANETS, type LifeStage, type LocalDate, type Sphere } from '@astro/contract';
 import { readSphere, type Finding, type Forecast, type SphereReading } from '@astro/jyotish';
 import { inTurn, minorWording, toneOf, type Tone } from '../findings';
-import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 import { fitsColour } from './choice';
 

@@ -1,6 +1,13 @@
-import { dayNumber, SPHERES, type DailyOutlook, type Language, type LocalDate } from '@astro/contract';
+import {
+  dayNumber,
+  lifeStageOf,
+  SPHERES,
+  type DailyOutlook,
+  type Language,
+  type LocalDate,
+} from '@astro/contract';
 import { readSphere, themeOn, type BirthChart, type Forecast } from '@astro/jyotish';
-import { lifeStageOf, type Subject } from '../subject';
+import type { Subject } from '../subject';
 import { wordsFor, type Words } from '../words';
 import { describeYoga } from '../yogas';
 import { headlineFor } from './headline';

@@ -1,6 +1,5 @@
-import type { LocalDate } from '@astro/contract';
+import type { LifeStage, LocalDate } from '@astro/contract';
 import type { Forecast } from '@astro/jyotish';
-import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 
 /** Whose day is being written, and in what words. */

@@ -1,7 +1,6 @@
-import type { Sphere } from '@astro/contract';
+import type { LifeStage, Sphere } from '@astro/contract';
 import type { Catalog } from '../catalogs';
 import { minorWording } from '../findings';
-import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 
 type SphereQuestions = Catalog['questions']['about'][Sphere];

@@ -1,5 +1,5 @@
+import type { LifeStage } from '@astro/contract';
 import type { Standing, Theme } from '@astro/jyotish';
-import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 
 /** The chapter's title and paragraph, from the running periods, Jupiter and Saturn. */

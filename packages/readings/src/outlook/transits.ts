@@ -1,6 +1,5 @@
-import type { House, Planet, Transit } from '@astro/contract';
+import type { House, LifeStage, Planet, Transit } from '@astro/contract';
 import { transitsOn, type Standing, type TransitReading } from '@astro/jyotish';
-import type { LifeStage } from '../subject';
 import type { Words } from '../words';
 import type { Occasion } from './occasion';
 

@@ -1,5 +1,4 @@
-import { LIMITS, TOPICS, type Topic } from '@astro/contract';
-import type { LifeStage } from '../subject';
+import { LIMITS, TOPICS, type LifeStage, type Topic } from '@astro/contract';
 import type { Words } from '../words';
 import type { Understanding } from './types';
 import { fingerprint } from './understanding/tokens';

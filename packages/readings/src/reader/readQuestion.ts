@@ -1,5 +1,4 @@
-import { daysBetween } from '@astro/contract';
-import { lifeStageOf } from '../subject';
+import { daysBetween, lifeStageOf } from '@astro/contract';
 import { wordsFor } from '../words';
 import type { Asking, Draft, Paragraph } from './answers/asking';
 import { describeChart } from './answers/chartFacts';

@@ -1,4 +1,4 @@
-import type { LifeStage } from '../../subject';
+import type { LifeStage } from '@astro/contract';
 import type { Words } from '../../words';
 import type { ReaderInput, Understanding } from '../types';
 
