@@ -3,14 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { z } from 'zod';
 import { Navigator } from '@/components/shell/Navigator';
 import { useLanguage } from '@/hooks';
 import { LanguageContext } from '@/i18n';
 import { StoreProvider } from '@/store/StoreProvider';
-
-// zod would try to compile its schemas, which the content security policy forbids and reports.
-z.config({ jitless: true });
 
 void SplashScreen.preventAutoHideAsync();
 
