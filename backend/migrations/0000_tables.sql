@@ -211,7 +211,7 @@ CREATE INDEX "outlooks_date_index" ON "outlooks" USING btree ("date");--> statem
 CREATE INDEX "profiles_user_id_index" ON "profiles" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_one_self" ON "profiles" USING btree ("user_id") WHERE relation = 'self';--> statement-breakpoint
 CREATE INDEX "profiles_pending" ON "profiles" USING btree ("seq") WHERE chart_pending;--> statement-breakpoint
--- What Drizzle's schema cannot say. `npm run db:squash` appends it to the migration.
+-- What Drizzle's schema cannot say.
 ALTER TABLE request_rates SET UNLOGGED;
 --> statement-breakpoint
 -- Finds a live session and counts one request against its account. Every request runs it, and a function keeps its

@@ -20,7 +20,7 @@ declare module 'fastify' {
   }
 }
 
-/** Finds the session and counts the request against its account, with `use_session` of db/schema/custom.sql. */
+/** Finds the session and counts the request against its account, with `use_session` of the first migration. */
 function prepareLookUp(db: Db) {
   // Named as the table, so that its columns read as a user's row.
   const used = db

@@ -14,7 +14,7 @@ export const counters = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** Written by every request, so custom.sql makes it UNLOGGED: it costs no fsync, and a crash empties it. */
+/** Written by every request, so its migration makes it UNLOGGED: it costs no fsync, and a crash empties it. */
 export const requestRates = pgTable('request_rates', {
   userId: ownerId().primaryKey(),
   count: integer().notNull(),
