@@ -11,12 +11,13 @@ import { colors, radius, space, tint } from '@/theme';
 function SphereTile({ sphere: { key, colour, prevColour } }: { sphere: SphereOutlook }): ReactElement {
   const { t, names } = useI18n();
   const changed = colour !== prevColour;
+  const label = [names.spheres[key], names.conditions[colour], ...(changed ? [t('today.changed')] : [])].join(
+    ', ',
+  );
   return (
     <Touchable
       testID={`sphere-${key}`}
-      label={[names.spheres[key], names.conditions[colour], ...(changed ? [t('today.changed')] : [])].join(
-        ', ',
-      )}
+      label={label}
       onPress={() => router.push({ pathname: '/sphere/[key]', params: { key } })}
       style={styles.tile}
     >
@@ -26,14 +27,16 @@ function SphereTile({ sphere: { key, colour, prevColour } }: { sphere: SphereOut
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
+      <View>
+        <Text variant="strong">{names.spheres[key]}</Text>
+        <Text variant="smallStrong" tone={colour}>
+          {names.conditions[colour]}
+        </Text>
+      </View>
       <View style={styles.top}>
         <SphereRing sphere={key} colour={colour} size={36} />
         {changed && <Badge label={t('today.changed')} tone="lavender" />}
       </View>
-      <Text variant="strong">{names.spheres[key]}</Text>
-      <Text variant="smallStrong" tone={colour}>
-        {names.conditions[colour]}
-      </Text>
     </Touchable>
   );
 }
@@ -55,6 +58,9 @@ const styles = StyleSheet.create({
   cell: { flexBasis: '40%', flexGrow: 1 },
   tile: {
     flexGrow: 1,
+    // The words come first, as in the label, and are drawn last.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     padding: space.md,
     paddingLeft: 14,
     paddingBottom: 10,

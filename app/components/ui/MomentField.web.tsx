@@ -70,7 +70,8 @@ export function MomentField({ mode, value, onChange, label, error, hint }: Momen
               invalid={Boolean(error)}
               inputMode="numeric"
               autoComplete="off"
-              selectTextOnFocus
+              // `selectTextOnFocus` selects a moment later, and could take the first digit typed with it.
+              onFocus={({ target }) => (target as unknown as HTMLInputElement).select()}
             />
           </View>
         ))}
