@@ -1,1 +1,66 @@
-export { en as es } from './en';
+import { en } from './en';
+import type { Names } from './shape';
+
+export const es: Names = {
+  planets: {
+    sun: 'Sol',
+    moon: 'Luna',
+    mars: 'Marte',
+    mercury: 'Mercurio',
+    jupiter: 'Júpiter',
+    venus: 'Venus',
+    saturn: 'Saturno',
+    rahu: 'Rahu',
+    ketu: 'Ketu',
+  },
+  planetsShort: {
+    sun: 'So',
+    moon: 'Lu',
+    mars: 'Ma',
+    mercury: 'Me',
+    jupiter: 'Jú',
+    venus: 'Ve',
+    saturn: 'Sa',
+    rahu: 'Ra',
+    ketu: 'Ke',
+  },
+  signs: {
+    aries: 'Aries',
+    taurus: 'Tauro',
+    gemini: 'Géminis',
+    cancer: 'Cáncer',
+    leo: 'Leo',
+    virgo: 'Virgo',
+    libra: 'Libra',
+    scorpio: 'Escorpio',
+    sagittarius: 'Sagitario',
+    capricorn: 'Capricornio',
+    aquarius: 'Acuario',
+    pisces: 'Piscis',
+  },
+  nakshatras: en.nakshatras,
+  dignities: {
+    exalted: 'Exaltación',
+    moolatrikona: 'Mulatrikona',
+    own: 'Signo propio',
+    friend: 'Signo amigo',
+    neutral: 'Signo neutro',
+    enemy: 'Signo enemigo',
+    debilitated: 'Debilitación',
+  },
+  spheres: {
+    career: 'Carrera',
+    relationships: 'Relaciones',
+    finance: 'Finanzas',
+    health: 'Salud',
+    family: 'Familia',
+    education: 'Estudios',
+    investment: 'Inversiones',
+    sudden_events: 'Imprevistos',
+  },
+  conditions: {
+    green: 'Favorable',
+    amber: 'Mixto',
+    red: 'Cautela',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Catalog } from '../en';
+
+export const periods: Catalog['periods'] = {
+  titles: {
+    sun: 'Salir a la luz',
+    moon: 'Cuidar lo cercano',
+    mars: 'Encauzar la energía',
+    mercury: 'Aprender y conectar',
+    jupiter: 'Espacio para crecer',
+    venus: 'Disfrutar de la gente y la belleza',
+    saturn: 'Construir despacio y bien',
+    rahu: 'Explorar terreno nuevo',
+    ketu: 'Simplificar la vida',
+  },
+  focus: {
+    sun: 'En esta etapa, el Sol te pide dejarte ver y decidir por ti.',
+    moon: 'En esta etapa, la Luna te orienta al hogar, el descanso y los sentimientos.',
+    mars: 'En esta etapa, Marte trae una energía que necesita un objetivo claro.',
+    mercury: 'En esta etapa, Mercurio llena tus días de preguntas y conversaciones.',
+    jupiter: 'En esta etapa, Júpiter te invita a aprender y a mirar más lejos.',
+    venus: 'En esta etapa, Venus te acerca a la buena compañía y a crear.',
+    saturn: 'En esta etapa, Saturno pide paciencia y pasos pequeños y constantes.',
+    rahu: 'En esta etapa, Rahu despierta el gusto por lo desconocido.',
+    ketu: 'En esta etapa, Ketu te ayuda a ver lo que ya no necesitas.',
+  },
+  major: {
+    sun: 'Tu periodo mayor del Sol, hasta el {date}, trata de confianza y propósito.',
+    moon: 'Tu periodo mayor de la Luna, hasta el {date}, trata de encontrar tu lugar.',
+    mars: 'Tu periodo mayor de Marte, hasta el {date}, trata de valentía.',
+    mercury: 'Tu periodo mayor de Mercurio, hasta el {date}, trata de ganar habilidades.',
+    jupiter: 'Tu periodo mayor de Júpiter, hasta el {date}, trata de crecer en comprensión.',
+    venus: 'Tu periodo mayor de Venus, hasta el {date}, trata de cercanía y bienestar.',
+    saturn: 'Tu periodo mayor de Saturno, hasta el {date}, trata de construir lo que perdura.',
+    rahu: 'Tu periodo mayor de Rahu, hasta el {date}, trata de ampliar tu mundo.',
+    ketu: 'Tu periodo mayor de Ketu, hasta el {date}, trata de hallar lo que importa.',
+  },
+  sub: {
+    sun: 'Dentro de él, el subperiodo del Sol aporta independencia hasta el {date}.',
+    moon: 'Dentro de él, el subperiodo de la Luna aporta sensibilidad hasta el {date}.',
+    mars: 'Dentro de él, el subperiodo de Marte acelera el paso hasta el {date}.',
+    mercury: 'Dentro de él, el subperiodo de Mercurio aporta curiosidad hasta el {date}.',
+    jupiter: 'Dentro de él, el subperiodo de Júpiter aporta esperanza hasta el {date}.',
+    venus: 'Dentro de él, el subperiodo de Venus aporta calidez hasta el {date}.',
+    saturn: 'Dentro de él, el subperiodo de Saturno frena el paso hasta el {date}.',
+    rahu: 'Dentro de él, el subperiodo de Rahu aporta inquietud hasta el {date}.',
+    ketu: 'Dentro de él, el subperiodo de Ketu aporta reflexión hasta el {date}.',
+  },
+  jupiter: {
+    helps: 'Júpiter en {sign} te favorece, así que busca oportunidades.',
+    hinders: 'Con Júpiter en {sign}, se crece más por esfuerzo que por suerte.',
+  },
+  saturn: {
+    helps: 'Saturno en {sign} premia tu constancia.',
+    hinders: 'Saturno en {sign} te pide dar más tiempo a las cosas.',
+  },
+  saturnPhases: {
+    rising: 'Saturno en {sign} marca la primera fase de tu Sade Sati, un tiempo para soltar lo que sobra.',
+    peak: 'Saturno en {sign} marca la fase central de tu Sade Sati: exige, pero deja una fortaleza duradera.',
+    setting: 'Saturno en {sign} marca la última fase de tu Sade Sati, cuando la carga se va aligerando.',
+    kantaka:
+      'Saturno en {sign} trae un Dhaiya (Kantaka Shani), en el que el hogar merece un cuidado constante.',
+    ashtama: 'Saturno en {sign} trae un Dhaiya (Ashtama Shani), en el que te conviene ir despacio.',
+  },
+  saturnPhaseForMinor: 'A tu edad, solo pide rutina y cariño.',
+};
