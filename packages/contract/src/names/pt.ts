@@ -1,1 +1,66 @@
-export { en as pt } from './en';
+import { en } from './en';
+import type { Names } from './shape';
+
+export const pt: Names = {
+  planets: {
+    sun: 'Sol',
+    moon: 'Lua',
+    mars: 'Marte',
+    mercury: 'Mercúrio',
+    jupiter: 'Júpiter',
+    venus: 'Vênus',
+    saturn: 'Saturno',
+    rahu: 'Rahu',
+    ketu: 'Ketu',
+  },
+  planetsShort: {
+    sun: 'So',
+    moon: 'Lu',
+    mars: 'Ma',
+    mercury: 'Me',
+    jupiter: 'Jú',
+    venus: 'Vê',
+    saturn: 'Sa',
+    rahu: 'Ra',
+    ketu: 'Ke',
+  },
+  signs: {
+    aries: 'Áries',
+    taurus: 'Touro',
+    gemini: 'Gêmeos',
+    cancer: 'Câncer',
+    leo: 'Leão',
+    virgo: 'Virgem',
+    libra: 'Libra',
+    scorpio: 'Escorpião',
+    sagittarius: 'Sagitário',
+    capricorn: 'Capricórnio',
+    aquarius: 'Aquário',
+    pisces: 'Peixes',
+  },
+  nakshatras: en.nakshatras,
+  dignities: {
+    exalted: 'Exaltação',
+    moolatrikona: 'Mulatrikona',
+    own: 'Signo próprio',
+    friend: 'Signo amigo',
+    neutral: 'Signo neutro',
+    enemy: 'Signo inimigo',
+    debilitated: 'Debilitação',
+  },
+  spheres: {
+    career: 'Carreira',
+    relationships: 'Relações',
+    finance: 'Finanças',
+    health: 'Saúde',
+    family: 'Família',
+    education: 'Estudos',
+    investment: 'Investimentos',
+    sudden_events: 'Imprevistos',
+  },
+  conditions: {
+    green: 'Favorável',
+    amber: 'Misto',
+    red: 'Cautela',
+  },
+};
