@@ -34,10 +34,14 @@ function insert(root: Node, path: string, { group, key, weight }: Cue): void {
     node.cues.push({ group, key, weight });
 }
 
+/** In Japanese the Moon is also the word for a month, and part of Monday. */
+const NO_PLANET_IN = new Set<Cue['group']>(['time', 'months', 'weekdays', 'common']);
+
 function hides(outer: Hit, inner: Hit): boolean {
   if (outer === inner || outer.start > inner.start || outer.end < inner.end) return false;
   if (outer.group === 'ignore' || outer.group === 'house') return inner.group !== outer.group;
-  return outer.group === inner.group && outer.end - outer.start > inner.end - inner.start;
+  const rivals = outer.group === inner.group || (inner.group === 'planet' && NO_PLANET_IN.has(outer.group));
+  return rivals && outer.end - outer.start > inner.end - inner.start;
 }
 
 /** Time is linear in the words: a walk from each one is no longer than the longest term. */
