@@ -1,1 +1,67 @@
-export { en as de } from './en';
+import { en } from './en';
+import type { Names } from './shape';
+
+export const de: Names = {
+  planets: {
+    sun: 'Sonne',
+    moon: 'Mond',
+    mars: 'Mars',
+    mercury: 'Merkur',
+    jupiter: 'Jupiter',
+    venus: 'Venus',
+    saturn: 'Saturn',
+    rahu: 'Rahu',
+    ketu: 'Ketu',
+  },
+  planetsShort: {
+    sun: 'So',
+    moon: 'Mo',
+    mars: 'Ma',
+    mercury: 'Me',
+    jupiter: 'Ju',
+    venus: 'Ve',
+    saturn: 'Sa',
+    rahu: 'Ra',
+    ketu: 'Ke',
+  },
+  signs: {
+    aries: 'Widder',
+    taurus: 'Stier',
+    gemini: 'Zwillinge',
+    cancer: 'Krebs',
+    leo: 'Löwe',
+    virgo: 'Jungfrau',
+    libra: 'Waage',
+    scorpio: 'Skorpion',
+    sagittarius: 'Schütze',
+    capricorn: 'Steinbock',
+    aquarius: 'Wassermann',
+    pisces: 'Fische',
+  },
+  // The Sanskrit names keep their usual Latin spelling.
+  nakshatras: en.nakshatras,
+  dignities: {
+    exalted: 'Erhöht',
+    moolatrikona: 'Mulatrikona',
+    own: 'Eigenes Zeichen',
+    friend: 'Freundliches Zeichen',
+    neutral: 'Neutrales Zeichen',
+    enemy: 'Feindliches Zeichen',
+    debilitated: 'Im Fall',
+  },
+  spheres: {
+    career: 'Beruf',
+    relationships: 'Beziehungen',
+    finance: 'Finanzen',
+    health: 'Gesundheit',
+    family: 'Familie',
+    education: 'Bildung',
+    investment: 'Geldanlage',
+    sudden_events: 'Unerwartetes',
+  },
+  conditions: {
+    green: 'Günstig',
+    amber: 'Gemischt',
+    red: 'Achtsam',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Catalog } from '../en';
+
+export const periods: Catalog['periods'] = {
+  titles: {
+    sun: 'Sichtbar werden',
+    moon: 'Für das Nahe sorgen',
+    mars: 'Kraft sinnvoll einsetzen',
+    mercury: 'Lernen und verbinden',
+    jupiter: 'Raum zum Wachsen',
+    venus: 'Nähe und Schönes genießen',
+    saturn: 'Langsam und solide bauen',
+    rahu: 'Neuland erkunden',
+    ketu: 'Einfacher leben',
+  },
+  focus: {
+    sun: 'In diesem Kapitel ermutigt dich die Sonne, dich zu zeigen und selbst zu entscheiden.',
+    moon: 'In diesem Kapitel lenkt der Mond deinen Blick auf Zuhause, Ruhe und Gefühle.',
+    mars: 'In diesem Kapitel bringt Mars Energie, die ein klares Ziel braucht.',
+    mercury: 'In diesem Kapitel füllt Merkur deine Tage mit Fragen und Gesprächen.',
+    jupiter: 'In diesem Kapitel lädt Jupiter dich ein, zu lernen und weiter zu blicken.',
+    venus: 'In diesem Kapitel weckt Venus die Lust auf Gesellschaft und Gestalten.',
+    saturn: 'In diesem Kapitel verlangt Saturn Geduld und kleine, stetige Schritte.',
+    rahu: 'In diesem Kapitel weckt Rahu die Lust auf Unbekanntes.',
+    ketu: 'In diesem Kapitel zeigt dir Ketu, was du nicht mehr brauchst.',
+  },
+  major: {
+    sun: 'In deiner Sonnen-Hauptperiode geht es bis zum {date} um Selbstvertrauen und Sinn.',
+    moon: 'In deiner Mond-Hauptperiode geht es bis zum {date} um Zugehörigkeit.',
+    mars: 'In deiner Mars-Hauptperiode geht es bis zum {date} um Mut.',
+    mercury: 'In deiner Merkur-Hauptperiode geht es bis zum {date} um neue Fähigkeiten.',
+    jupiter: 'In deiner Jupiter-Hauptperiode geht es bis zum {date} um wachsende Einsicht.',
+    venus: 'In deiner Venus-Hauptperiode geht es bis zum {date} um Nähe und Geborgenheit.',
+    saturn: 'In deiner Saturn-Hauptperiode geht es bis zum {date} um das, was bleibt.',
+    rahu: 'In deiner Rahu-Hauptperiode geht es bis zum {date} um neue Horizonte.',
+    ketu: 'In deiner Ketu-Hauptperiode geht es bis zum {date} um das Wesentliche.',
+  },
+  sub: {
+    sun: 'Die Sonnen-Unterperiode bringt bis zum {date} Eigenständigkeit dazu.',
+    moon: 'Die Mond-Unterperiode bringt bis zum {date} Feingefühl dazu.',
+    mars: 'Die Mars-Unterperiode erhöht bis zum {date} das Tempo.',
+    mercury: 'Die Merkur-Unterperiode bringt bis zum {date} Neugier dazu.',
+    jupiter: 'Die Jupiter-Unterperiode bringt bis zum {date} Zuversicht dazu.',
+    venus: 'Die Venus-Unterperiode bringt bis zum {date} Wärme dazu.',
+    saturn: 'Die Saturn-Unterperiode drosselt bis zum {date} das Tempo.',
+    rahu: 'Die Rahu-Unterperiode bringt bis zum {date} Unruhe dazu.',
+    ketu: 'Die Ketu-Unterperiode bringt bis zum {date} Besinnung dazu.',
+  },
+  jupiter: {
+    helps: 'Jupiter steht {sign:in} günstig für dich, also halte Ausschau nach Chancen.',
+    hinders: 'Mit Jupiter {sign:in} wächst du eher durch Einsatz als durch Glück.',
+  },
+  saturn: {
+    helps: 'Saturn {sign:in} belohnt deine Ausdauer.',
+    hinders: 'Saturn {sign:in} rät dir, den Dingen mehr Zeit zu geben.',
+  },
+  saturnPhases: {
+    rising: 'Saturn {sign:in} markiert die erste Phase deiner Sade Sati: Zeit, Unnötiges abzulegen.',
+    peak: 'Saturn {sign:in} markiert die Mitte deiner Sade Sati: Sie fordert, macht aber dauerhaft stark.',
+    setting:
+      'Saturn {sign:in} markiert die letzte Phase deiner Sade Sati, in der die Last nach und nach leichter wird.',
+    kantaka: 'Saturn {sign:in} bringt eine Dhaiya (Kantaka Shani), in der dein Zuhause Fürsorge verdient.',
+    ashtama: 'Saturn {sign:in} bringt eine Dhaiya (Ashtama Shani), in der dir Langsamkeit guttut.',
+  },
+  saturnPhaseForMinor: 'In deinem Alter braucht es dafür nur Routine und Geborgenheit.',
+};
