@@ -1,1 +1,67 @@
-export { en as fr } from './en';
+import { en } from './en';
+import type { Names } from './shape';
+
+export const fr: Names = {
+  planets: {
+    sun: 'Soleil',
+    moon: 'Lune',
+    mars: 'Mars',
+    mercury: 'Mercure',
+    jupiter: 'Jupiter',
+    venus: 'Vénus',
+    saturn: 'Saturne',
+    rahu: 'Rahu',
+    ketu: 'Ketu',
+  },
+  planetsShort: {
+    sun: 'So',
+    moon: 'Lu',
+    mars: 'Ma',
+    mercury: 'Me',
+    jupiter: 'Ju',
+    venus: 'Vé',
+    saturn: 'Sa',
+    rahu: 'Ra',
+    ketu: 'Ke',
+  },
+  signs: {
+    aries: 'Bélier',
+    taurus: 'Taureau',
+    gemini: 'Gémeaux',
+    cancer: 'Cancer',
+    leo: 'Lion',
+    virgo: 'Vierge',
+    libra: 'Balance',
+    scorpio: 'Scorpion',
+    sagittarius: 'Sagittaire',
+    capricorn: 'Capricorne',
+    aquarius: 'Verseau',
+    pisces: 'Poissons',
+  },
+  // The Sanskrit names keep their usual Latin spelling.
+  nakshatras: en.nakshatras,
+  dignities: {
+    exalted: 'En exaltation',
+    moolatrikona: 'Moolatrikona',
+    own: 'En domicile',
+    friend: 'Signe ami',
+    neutral: 'Signe neutre',
+    enemy: 'Signe ennemi',
+    debilitated: 'En chute',
+  },
+  spheres: {
+    career: 'Carrière',
+    relationships: 'Relations',
+    finance: 'Finances',
+    health: 'Santé',
+    family: 'Famille',
+    education: 'Études',
+    investment: 'Placements',
+    sudden_events: 'Imprévus',
+  },
+  conditions: {
+    green: 'Favorable',
+    amber: 'Mitigé',
+    red: 'Prudence',
+  },
+};
