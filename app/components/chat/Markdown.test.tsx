@@ -36,3 +36,7 @@ test('HTML stays text, a link is only its words, and an image is nothing', () =>
 test('copied text keeps its paragraphs and lists', () => {
   expect(plainText('**Yes.** Go.\n\n- One\n- Two\n\nBye')).toBe('Yes. Go.\n\n• One\n• Two\n\nBye');
 });
+
+test('a bold Chinese sentence closes although no space follows it', () => {
+  expect(plainText('**时机有利。**请看**土星**。**慢慢来！**好')).toBe('时机有利。请看土星。慢慢来！好');
+});

@@ -63,7 +63,10 @@ function Blocks({ nodes, style }: { nodes: ASTNode[]; style?: object }): ReactEl
   );
 }
 
-const parse = (text: string): ASTNode[] => tokensToAST(stringToTokens(text, markdown));
+/** Bold cannot close between a stop and a letter, and no space follows a Chinese or Japanese stop. */
+const stopsOutsideBold = (text: string): string => text.replace(/\*\*([^*\n]+?)([。！？]?)\*\*/g, '**$1**$2');
+
+const parse = (text: string): ASTNode[] => tokensToAST(stringToTokens(stopsOutsideBold(text), markdown));
 
 /** An answer's text. Nothing in it can be pressed, run or fetched. */
 export function Markdown({ text, unfinished }: { text: string; unfinished: boolean }): ReactElement {
