@@ -5,42 +5,42 @@ export const match: Catalog['match'] = {
     varna: {
       name: '瓦尔纳',
       plainName: '价值观',
-      meaning: '两人如何看待责任与工作。它描述的是月亮星座，与种姓无关。',
+      meaning: '看两人如何对待责任与工作。它描述的是月亮星座，与种姓无关。',
     },
     vashya: {
       name: '瓦夏',
       plainName: '彼此迁就',
-      meaning: '两人是否容易回应对方。',
+      meaning: '看两人是否容易回应对方。',
     },
     tara: {
       name: '塔拉',
       plainName: '运势',
-      meaning: '两人的本命月宿是否相互扶持。',
+      meaning: '看两人的本命月宿是否相互扶持。',
     },
     yoni: {
       name: '约尼',
       plainName: '本能',
-      meaning: '本能与习惯是否自然合拍。',
+      meaning: '看本能与习惯是否自然合拍。',
     },
     graha_maitri: {
       name: '星主友谊',
       plainName: '心意相通',
-      meaning: '两人在思想上能否相互理解。',
+      meaning: '看两人在思想上能否相互理解。',
     },
     gana: {
       name: '伽那',
       plainName: '性情',
-      meaning: '两人日常的脾性有多相近。',
+      meaning: '看两人日常的脾性有多相近。',
     },
     bhakoot: {
       name: '巴库特',
       plainName: '共同生活',
-      meaning: '感情与长远规划是否同步。',
+      meaning: '看感情与长远规划是否同步。',
     },
     nadi: {
       name: '纳迪',
       plainName: '活力',
-      meaning: '两人的能量是否互补。',
+      meaning: '看两人的能量是否互补。',
     },
   },
   verdicts: {

@@ -60,7 +60,7 @@ export const questions: Catalog['questions'] = {
     },
   },
   elderCareer: {
-    ask: '我今天手头的事务和项目顺不顺？',
+    ask: '我今天的事业和项目顺不顺？',
     whether: '现在适合接手一个项目吗？',
     how: '怎样让我的经验派上用场？',
     why: '为什么我的项目进展缓慢？',
