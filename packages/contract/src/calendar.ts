@@ -1,3 +1,5 @@
+import { remembering } from './remember';
+
 /** A calendar date, `YYYY-MM-DD`. Such strings sort in date order. */
 export type LocalDate = string;
 
@@ -17,9 +19,9 @@ export function dayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-export function dateOfDay(day: number): LocalDate {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
-}
+export const dateOfDay = remembering((day: number): LocalDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function addDays(date: LocalDate, days: number): LocalDate {
   return dateOfDay(dayNumber(date) + days);

@@ -5,6 +5,7 @@ export * from './languages';
 export * from './lifeStage';
 export * from './limits';
 export * from './names';
+export * from './remember';
 export * from './schemas/account';
 export * from './schemas/alert';
 export * from './schemas/chart';

@@ -3,6 +3,7 @@ import {
   LANGUAGES,
   NAMES,
   recordOf,
+  remembering,
   type Language,
   type LocalDate,
   type Names,
@@ -25,10 +26,12 @@ export interface Words {
 const FORMATS = recordOf(LANGUAGES, (language) => {
   const { locale } = LANGUAGE_DETAILS[language];
   const dayAndMonth = { day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
+  const wording = (format: Intl.DateTimeFormat) =>
+    remembering((date: LocalDate) => format.format(Date.parse(date)));
   return {
     locale,
-    date: new Intl.DateTimeFormat(locale, dayAndMonth),
-    dateWithYear: new Intl.DateTimeFormat(locale, { ...dayAndMonth, year: 'numeric' }),
+    date: wording(new Intl.DateTimeFormat(locale, dayAndMonth)),
+    dateWithYear: wording(new Intl.DateTimeFormat(locale, { ...dayAndMonth, year: 'numeric' })),
     number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2, useGrouping: false }),
     list: new Intl.ListFormat(locale),
   };
@@ -50,13 +53,11 @@ export function wordsFor(language: Language, today: LocalDate): Words {
     nakshatra: names.nakshatras,
   };
 
-  function plainly(kind: TermKind | undefined, value: string | number): string | undefined {
+  function plainly(kind: TermKind | null, value: string | number): string | undefined {
     if (!kind) return typeof value === 'number' ? formats.number.format(value) : value;
     if (kind !== 'date') return terms[kind][value];
     const date = String(value);
-    return (date.slice(0, 4) === today.slice(0, 4) ? formats.date : formats.dateWithYear).format(
-      Date.parse(date),
-    );
+    return (date.slice(0, 4) === today.slice(0, 4) ? formats.date : formats.dateWithYear)(date);
   }
 
   function word(slot: string, formName: string | undefined, value: string | number): string {

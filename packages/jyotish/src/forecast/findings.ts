@@ -8,7 +8,7 @@ import {
   type Sphere,
   type Topic,
 } from '@astro/contract';
-import { datesInSign, noonOf } from './almanac';
+import { noonOf, passageOf } from './almanac';
 import { colourOf, colourOfDay, scoreOfDay } from './colours';
 import { readDay, type Forecast, type Influence } from './forecast';
 import { periodsOn } from './periods';
@@ -33,8 +33,8 @@ function datesOf(forecast: Forecast, fact: Fact, day: number): Span {
     const holdsOn = (other: number): boolean => noonOf(zone, other).sky.moon.nakshatra === fact.nakshatra;
     return spanOf({ first: holdsOn(day - 1) ? day - 1 : day, last: holdsOn(day + 1) ? day + 1 : day });
   }
-  const stay = datesInSign(zone, day, fact.planet);
-  const other = 'by' in fact ? datesInSign(zone, day, fact.by) : stay;
+  const stay = passageOf(zone, day, fact.planet).dates;
+  const other = 'by' in fact ? passageOf(zone, day, fact.by).dates : stay;
   return overlapOf(stay, other);
 }
 

@@ -94,9 +94,10 @@ export function readDay(forecast: Forecast, day: number): DayReading {
   let reading = forecast.days.get(day);
   if (!reading) {
     const influences = influencesOn(forecast, day);
-    const sums = SPHERES.map((_, index) =>
-      influences.reduce((sum, influence) => sum + influence.sums[index]!, 0),
-    );
+    const sums = SPHERES.map(() => 0);
+    for (const influence of influences) {
+      for (let index = 0; index < sums.length; index++) sums[index]! += influence.sums[index]!;
+    }
     forecast.days.set(day, (reading = { influences, sums }));
   }
   return reading;

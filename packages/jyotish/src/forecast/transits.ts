@@ -1,67 +1,30 @@
-import {
-  dateInZone,
-  dayNumber,
-  overlapOf,
-  PLANETS,
-  type Instant,
-  type LocalDate,
-  type Planet,
-  type Span,
-} from '@astro/contract';
+import { dayNumber, overlapOf, PLANETS, type LocalDate, type Planet, type Span } from '@astro/contract';
 import { saturnPhaseOf } from '../chart';
-import { houseFrom, skyAt, stayAround, type Stay } from '../sky';
-import { noonOf } from './almanac';
-import type { Forecast } from './forecast';
+import { houseFrom } from '../sky';
+import { passageOf, type Position } from './almanac';
+import { skyOn, type Forecast } from './forecast';
 import { gocharaOf, isGoodHouse } from './gochara';
 import { periodsOn } from './periods';
 import type { Standing, Theme, TransitReading } from './types';
 
-function standingIn(
-  { chart, zone }: Forecast,
-  planet: Planet,
-  { sign, start, end }: Stay,
-  degree: number,
-): Standing {
-  const houseFromMoon = houseFrom(chart.planets.moon.sign, sign);
-  return {
-    sign,
-    degree,
-    house: chart.ascendant && houseFrom(chart.ascendant.sign, sign),
-    houseFromMoon,
-    favourable: isGoodHouse(planet, houseFromMoon),
-    entered: dateInZone(start, zone),
-    movesOn: dateInZone(end, zone),
-  };
-}
-
-/** Far enough from an ingress to be in the other sign beyond doubt. */
-const ACROSS_INGRESS_MS = 10 * 60_000;
-
-function standingAt(forecast: Forecast, planet: Planet, instant: Instant): Standing {
-  return standingIn(forecast, planet, stayAround(planet, instant), skyAt(instant)[planet].degree);
-}
-
 function transitOf(forecast: Forecast, planet: Planet, date: LocalDate): TransitReading {
-  const { instant, sky } = noonOf(forecast.zone, dayNumber(date));
-  const stay = stayAround(planet, instant);
-  const noon = standingIn(forecast, planet, stay, sky[planet].degree);
+  const { ascendant, planets } = forecast.chart;
+  const sky = skyOn(forecast, date);
+  const { noon, change } = passageOf(forecast.zone, dayNumber(date), planet);
 
-  let change: TransitReading['change'] = null;
-  if (noon.entered === date) {
-    change = {
-      at: stay.start,
-      before: standingAt(forecast, planet, stay.start - ACROSS_INGRESS_MS),
-      after: noon,
-    };
-  } else if (noon.movesOn === date) {
-    change = {
-      at: stay.end,
-      before: noon,
-      after: standingAt(forecast, planet, stay.end + ACROSS_INGRESS_MS),
-    };
+  function standingAt(position: Position): Standing {
+    const houseFromMoon = houseFrom(planets.moon.sign, position.sign);
+    const house = ascendant && houseFrom(ascendant.sign, position.sign);
+    return { ...position, house, houseFromMoon, favourable: isGoodHouse(planet, houseFromMoon) };
   }
-  const { offsetBy } = gocharaOf(forecast.chart.planets.moon.sign, sky)(planet);
-  return { ...noon, planet, retrograde: sky[planet].retrograde, offsetBy, change };
+
+  return {
+    ...standingAt(noon),
+    planet,
+    retrograde: sky[planet].retrograde,
+    offsetBy: gocharaOf(planets.moon.sign, sky)(planet).offsetBy,
+    change: change && { at: change.at, before: standingAt(change.before), after: standingAt(change.after) },
+  };
 }
 
 export function transitsOn(forecast: Forecast, date: LocalDate): TransitReading[] {
