@@ -4,3 +4,4 @@ export * from './steps';
 export * from './profile';
 export * from './alerts';
 export * from './matches';
+export * from './screens';

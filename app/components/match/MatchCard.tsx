@@ -11,16 +11,21 @@ import { reportOf } from './report';
 export function MatchCard({ match }: { match: Match }): ReactElement {
   const { t, format } = useI18n();
   const { baseName, partnerNames, columns } = reportOf(match, useProfiles());
+  const title = t('match.comparedWith', { name: baseName });
+  const date = format.dayOf(match.createdAt);
+  const pending = columns.length < partnerNames.length ? [t('errors.chart_pending')] : [];
+  const scores = columns.flatMap(({ name, verdict, score }) => [name, verdict, format.number(score)]);
   return (
     <Touchable
       testID="match"
-      label={t('match.open', { name: baseName, partners: partnerNames.join(', ') })}
+      label={[title, ...scores, ...pending, date].join(', ')}
+      accessibilityHint={t('match.open', { name: baseName, partners: partnerNames.join(', ') })}
       onPress={() => router.push(`/match/${match.id}`)}
       style={styles.target}
     >
       <Card style={styles.card}>
         <Text variant="smallStrong" tone="lavender">
-          {t('match.comparedWith', { name: baseName })}
+          {title}
         </Text>
         {columns.map(({ partnerId, name, verdict, score }) => (
           <View key={partnerId} style={styles.line}>
@@ -35,10 +40,10 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
             </Text>
           </View>
         ))}
-        {columns.length < partnerNames.length && <Text tone="muted">{t('errors.chart_pending')}</Text>}
+        {pending.length > 0 && <Text tone="muted">{pending}</Text>}
         <View style={styles.line}>
           <Text variant="caption" tone="muted" style={styles.words}>
-            {format.dayOf(match.createdAt)}
+            {date}
           </Text>
           <Icon name="arrow-right" size={16} tone="gold" />
         </View>

@@ -30,7 +30,7 @@ async function openReport() {
     return shot.uri;
   });
   renderApp('/match');
-  await press(/^Match of/);
+  await press(/^Compared with/);
 }
 
 test('Download writes into the picked folder and replaces nothing; only a real failure is shown', async () => {
