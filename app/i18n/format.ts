@@ -56,7 +56,7 @@ export function formatFor(language: Language): Format {
   };
 }
 
-export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** 12°05′. Minutes are cut, not rounded, so that no planet shows at 30°. */
 export function formatDegree(degree: number): string {

@@ -7,7 +7,7 @@ import { CATALOGS } from './catalogs';
 import { formatFor, type Format } from './format';
 
 export type { TextKey };
-export { formatDegree, formatOffset, twoDigits } from './format';
+export { formatDegree, formatOffset } from './format';
 
 export interface Wording {
   language: Language;

@@ -4,7 +4,7 @@ import type { Failure } from './failure';
 import { refusalIn, send } from './http';
 
 /** A little over the backend's own 30 s, so that its verdict comes first whenever it can. */
-export const SILENCE_MS = 32_000;
+const SILENCE_MS = 32_000;
 
 type EventOf<Name> = Extract<AnswerEvent, { event: Name }>;
 export type Piece = EventOf<'delta' | 'retract'>;

@@ -4,7 +4,7 @@ export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
 export { Card, Section } from './Card';
 export { Dialog } from './Dialog';
-export { Field, Input, Labelled } from './Field';
+export { Field, Labelled } from './Field';
 export { Group } from './Group';
 export { BackHeader, BrandHeader, goBack, PageTitle, TabHeader } from './headers';
 export { Icon, IconDisc, type IconName } from './Icon';

@@ -15,12 +15,12 @@ import { z } from 'zod';
  * Written into every value. A release that changes a shape below raises it and converts the older values in
  * `decode`; `test/fixtures/storage-v1.json` must go on opening.
  */
-export const VERSION = 1;
+const VERSION = 1;
 
 /** A key is `astro:<part>`, or `astro:<part>:<id>` for the parts that have one value for each record. */
 export const PREFIX = 'astro:';
 
-export const PARTS = {
+const PARTS = {
   account: z.object({
     user: userSchema,
     profiles: z.array(profileSchema),

@@ -7,7 +7,7 @@ import { encode, keyOf, type Part, type ValueOf } from './schema';
 export const KEPT_THREADS = 50;
 
 /** In UTF-8 bytes. Android caps AsyncStorage as a whole, and cannot read back a value of 2 MB. */
-export const BUDGET = { total: 3_800_000, value: 600_000, outlooks: 1_700_000 };
+const BUDGET = { total: 3_800_000, value: 600_000, outlooks: 1_700_000 };
 
 /** Room for a key and the wrapping round a value. */
 const OVERHEAD = 256;

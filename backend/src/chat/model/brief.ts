@@ -71,7 +71,7 @@ function periodSection(forecast: Forecast, date: LocalDate): string {
 }
 
 /** One day for this chart: today in the brief, and any other through the tool. */
-export function daySection(forecast: Forecast, date: LocalDate): string {
+function daySection(forecast: Forecast, date: LocalDate): string {
   const weekday = WEEKDAY.format(Date.parse(date));
   const transits = transitsOn(forecast, date).map(
     ({ planet, sign, house, houseFromMoon, favourable, offsetBy, retrograde, movesOn }) =>

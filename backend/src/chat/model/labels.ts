@@ -16,7 +16,7 @@ export function labelled(texts: string[], cast: Member[]): string[] {
 const LABEL = /\\?\[P(\d\d?)\\?\]|(?<![A-Za-z\d])P(\d\d?)(?![A-Za-z\d])/g;
 const UNFINISHED = /(?:\\?\[(?:P\d{0,2}\\?)?|\\|(?<![A-Za-z\d])P\d{0,2}|[A-Za-z\d]P\d{0,2})$/;
 
-export function withMarks(text: string, cast: Member[]): string {
+function withMarks(text: string, cast: Member[]): string {
   return text.replace(
     LABEL,
     (label, one?: string, other?: string) => cast[Number(one ?? other) - 1]?.mark ?? label,

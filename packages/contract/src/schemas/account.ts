@@ -3,16 +3,14 @@ import { LIMITS } from '../limits';
 import { cleanLine } from '../text';
 import { idSchema, instantSchema, languageSchema, typedDigits, typedLine } from './common';
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .overwrite((text) => cleanLine(text).normalize('NFKC').toLowerCase())
   .min(1, { error: 'required', abort: true })
   .max(LIMITS.emailLength, { error: 'too_long', abort: true })
   .pipe(z.email('invalid_email'));
 
-export const codeSchema = typedDigits
-  .overwrite((text) => text.replace('-', ''))
-  .regex(/^\d{6}$/, 'six_digits');
+const codeSchema = typedDigits.overwrite((text) => text.replace('-', '')).regex(/^\d{6}$/, 'six_digits');
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema.optional() });
 export type CodeRequest = z.input<typeof codeRequestSchema>;

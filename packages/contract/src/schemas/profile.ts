@@ -5,7 +5,7 @@ import { GENDERS, RELATIONS } from '../keys';
 import { LIMITS } from '../limits';
 import { dateSchema, idSchema, instantSchema, typedDate, typedDigits, typedLine } from './common';
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   id: z.string(),
   /** With region and country: "Chennai, Tamil Nadu, India". */
   name: z.string(),

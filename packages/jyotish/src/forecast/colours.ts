@@ -23,10 +23,6 @@ export function colourOfDay(forecast: Forecast, topic: Topic, day: number): Colo
   return colourOf(scoreOfDay(forecast, topic, day));
 }
 
-export function scoreOn(forecast: Forecast, topic: Topic, date: LocalDate): number {
-  return scoreOfDay(forecast, topic, dayNumber(date));
-}
-
 export function colourOn(forecast: Forecast, topic: Topic, date: LocalDate): Colour {
-  return colourOf(scoreOn(forecast, topic, date));
+  return colourOfDay(forecast, topic, dayNumber(date));
 }

@@ -1,9 +1,8 @@
-export { colourOn, scoreOn } from './colours';
+export { colourOn } from './colours';
 export { findingsOver, readSphere } from './findings';
 export { forecastFor, skyOn, type Forecast } from './forecast';
 export { periodsOn } from './periods';
 export { colourHoldsUntil, nextGreenRun, runsIn, stretchesAhead, stretchOf } from './runs';
-export { taraOf } from './tara';
 export { themeOn, transitsOn } from './transits';
 export type * from './types';
 export { SPHERE_RULES } from './weights';
