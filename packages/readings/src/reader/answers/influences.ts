@@ -51,7 +51,8 @@ export function evidenceOf(influences: Influences, asking: Asking): string[] {
   return [...findings].slice(0, 4).map((finding) => describeFinding(finding, asking.words));
 }
 
-const FIRST_STOP = /[.।](?=\s+\D|$)|。|$/;
+// The dot of a German ordinal ("7. Haus") ends no sentence.
+const FIRST_STOP = /[.।](?! Haus\b| Zeichen\b)(?=\s+\D|$)|。|$/;
 
 /** The astrology of a finding, with its dates inside its first sentence, then what it means in daily life. */
 export function explain(finding: Finding, { stage, today, words }: Asking): string {
