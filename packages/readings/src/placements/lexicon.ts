@@ -1,6 +1,7 @@
 import {
   foldDigits,
   LANGUAGE_DETAILS,
+  NAMES,
   PLANETS,
   SIGNS,
   type Language,
@@ -125,6 +126,9 @@ function calendarNames(language: Language): [string, Meaning][] {
       timeZone: 'UTC',
     });
   const { months, weekdays } = VOCABULARIES[language];
+  // In Tamil, Intl's Saturday is the bare name of Saturn, which stays a planet.
+  const unlessPlanet = (name: string): string =>
+    Object.values(NAMES[language].planets).includes(name) ? '' : name;
   return [
     ...Array.from({ length: 12 }, (_, month): [string, Meaning] => [
       `${nameOf({ month: 'long' }, month, 1)}, ${month + 1}月, ${months?.[month] ?? ''}`,
@@ -132,7 +136,7 @@ function calendarNames(language: Language): [string, Meaning][] {
     ]),
     // 2024 began on a Monday.
     ...Array.from({ length: 7 }, (_, day): [string, Meaning] => [
-      `${nameOf({ weekday: 'long' }, 0, day + 1)}, ${weekdays?.[day] ?? ''}`,
+      `${unlessPlanet(nameOf({ weekday: 'long' }, 0, day + 1))}, ${weekdays?.[day] ?? ''}`,
       { roles: ['weekday'], value: day + 1 },
     ]),
   ];

@@ -63,6 +63,10 @@ export function namesLexicon(language: Language): Lexicon {
       return `${alone.format(day)}, ${/^\d+$/.test(part) ? `${part}月` : part}`;
     }),
     // 1 January 2024 was a Monday.
-    weekdays: Array.from({ length: 7 }, (_, day) => weekday.format(Date.UTC(2024, 0, 1 + day))),
+    weekdays: Array.from({ length: 7 }, (_, day) => {
+      const name = weekday.format(Date.UTC(2024, 0, 1 + day));
+      // In Tamil, Intl's Saturday is the bare name of Saturn, which stays a planet.
+      return Object.values(NAMES[language].planets).includes(name) ? '' : name;
+    }),
   };
 }
