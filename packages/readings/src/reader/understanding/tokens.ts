@@ -18,6 +18,7 @@ const VARIANTS: Record<string, string> = {
   œ: 'oe',
   'ँ': 'ं',
   ൺ: 'ണ്',
+  ൻ്: 'ന്',
   ൻ: 'ന്',
   ർ: 'ര്',
   ൽ: 'ല്',
