@@ -11,4 +11,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// Escapes would double the size of the Indic, Chinese, Japanese and Russian catalogs.
+config.transformer.minifierConfig.output.ascii_only = false;
+
 module.exports = config;

@@ -172,7 +172,7 @@ export const de: Catalog = {
     ask: 'Dazu fragen',
   },
   chart: {
-    title: 'Geburtshoroskop',
+    title: 'Horoskop',
     edit: 'Geburtsdaten bearbeiten',
     style: 'Darstellung',
     north: 'Nordindisch',

@@ -11,6 +11,8 @@ const DATE_STYLES = {
   day: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Wed */
   weekday: { weekday: 'short' },
+  /** W */
+  initial: { weekday: 'narrow' },
   /** Jan 2027 */
   month: { month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -13,7 +13,8 @@ export function ScoreRing({ score, size }: { score: number; size: number }): Rea
   const gradient = useId().replace(/\W/g, '');
   const centre = size / 2;
   const strokeWidth = size * STROKE_SHARE;
-  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
+  // A point short of the edge, which a column of fractional width would shave.
+  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2 - 1, strokeWidth, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
   return (
     <View style={[styles.ring, { width: size, height: size }]}>

@@ -7,7 +7,9 @@ import { useI18n } from '@/i18n';
 import { space } from '@/theme';
 
 export function WeekStrip({ from, week }: { from: LocalDate; week: Colour[] }): ReactElement {
-  const { names, format } = useI18n();
+  const { names, format, language } = useI18n();
+  // Malayalam's short weekdays are whole words, too wide for a seventh of the screen.
+  const weekdayStyle = language === 'ml' ? 'initial' : 'weekday';
   return (
     <Card style={styles.card}>
       <View style={styles.days}>
@@ -22,7 +24,7 @@ export function WeekStrip({ from, week }: { from: LocalDate; week: Colour[] }): 
               style={styles.day}
             >
               <Text variant="tag" tone={index === 0 ? 'gold' : 'muted'} center maxFontSizeMultiplier={1.2}>
-                {format.date(date, 'weekday')}
+                {format.date(date, weekdayStyle)}
               </Text>
               <ConditionRing colour={colour} size={34}>
                 <Text variant="smallStrong" maxFontSizeMultiplier={1.2}>
