@@ -1,1 +1,55 @@
-export { en as pt } from './en';
+import type { Vocabulary } from '../vocabulary';
+
+// prettier-ignore
+export const pt: Vocabulary = {
+  postpositions: false,
+  planets: {
+    sun: 'Sol', moon: 'Lua', mars: 'Marte', mercury: 'Merc(ú|u)rio', jupiter: 'J(ú|u)piter', venus: 'V(ê|é)nus',
+    saturn: 'Saturno', rahu: 'nodo norte', ketu: 'nodo sul',
+  },
+  signs: {
+    aries: 'Áries, Carneiro', taurus: 'Touro', gemini: 'G(ê|é)meos', cancer: 'Câncer, Caranguejo', leo: 'Leão', virgo: 'Virgem',
+    libra: 'Libra, Balança', scorpio: 'Escorpião', sagittarius: 'Sagitário', capricorn: 'Capricórnio', aquarius: 'Aquário', pisces: 'Peixes',
+  },
+  ordinals: [
+    'primeir(a|o)', 'segund(a|o), II', 'terceir(a|o), III', 'quart(a|o), IV', 'quint(a|o), V', 'sext(a|o), VI',
+    'sétim(a|o), sete, VII', 'oitav(a|o), oito, VIII', 'non(a|o), nove, IX', 'décim(a|o), dez, X',
+    'décima primeira, onze, XI', 'décima segunda, doze, XII',
+  ],
+  abbreviations: 'ex, aprox, sr, sra, dr, dra',
+  cues: {
+    house: 'casa(|s), bhava',
+    unit: '(dia|semana|ano|grau|pada|fase|etapa|parte|passo|trimestre)(|s), mês, meses, metade, quinzena, vez',
+    ascendant: 'ascendente, lagna',
+    moonSign: 'signo lunar',
+    in: 'em, no, na, por, pel(o|a), ocupa(|m|va|ndo), transita(|m|ndo|rá), atravessa(|ndo), percorre(|ndo), °, graus',
+    holds: 'abriga(|va), contém, tem, recebe, ocupada por',
+    enters: '(entr|ingress)(a|am|ará|ando|ou|ar) (em|no|na), (passa|vai|muda) para, chega a',
+    leaves: 'deixa(|rá), (sai|sairá|saiu) (de|da|do)',
+    is: `é, era, está, estão, estava(|m), estará, esteve, se encontra(|va), encontra se, (situad|posicionad|localizad)(o|a),
+      cai, fica, segue, permanece, passa(|ndo|r)`,
+    from: 'a partir (de|da|do), em relação (a|à|ao), desde, contando (da|do)',
+    fromMoon: 'mapa lunar',
+    aspect: 'aspect*, drishti, olha, opõe, oposição, influencia, afeta, ativa, pontos, pontuação, ashtakavarga',
+    lord: 'regente(|s), rege(|m), regid(o|a), senhor(|a), governa(|do|da), significador, karaka',
+    not: 'não, nunca, nem, em vez de',
+    if: 'se, caso, estivesse, estaria, ocidental, tropical',
+    period: '(|sub)período(| maior| curto), (|maha|antar)dasha, retorno',
+    navamsa: 'navams(|h)a, d9',
+    birth: 'natal, natais, nascer, nascimento, nasceu, mapa',
+    now: 'agora, hoje, atual(|mente), (neste|no) momento, trânsito, transita(|m|ndo)',
+    later: 'estará, entrará, vai, em breve, depois, quando',
+    since: 'desde, a partir de, depois de, após, entre, de',
+    until: 'até, a, antes de',
+    yesterday: 'ontem', tomorrow: 'amanhã',
+    thisWeek: '(|n)es(t|s)a semana', nextWeek: 'próxima semana, semana que vem',
+    thisMonth: '(|n)es(t|s)e mês', nextMonth: 'próximo mês, mês que vem',
+    thisYear: '(|n)es(t|s)e ano', nextYear: 'próximo ano, ano que vem',
+    and: 'e', or: 'ou',
+    but: 'mas, enquanto, embora, porque, pois, então, porém',
+    which: 'que, onde', it: 'ele, ela, es(t|s)e planeta',
+    your: 'seu(|s), sua(|s), teu, tua', their: 'del(e|a), parceir(o|a)',
+    filler: 'o, a, os, as, um, uma, de, do, da, signo(|s), planeta, próprio, também, ainda, já, retrógrado, você (tem|tinha)',
+    lookalike: 'lua (nova|cheia), em primeiro lugar, (em|no) geral, por (isso|exemplo), em casa',
+  },
+};
