@@ -11,8 +11,8 @@ export const findings: Catalog['findings'] = {
     hinders: '{planet} {sign:inSign} создаёт напряжение: это {house:nth} знак от вашей Луны.',
   },
   overMoon: {
-    helps: '{planet} помогает, проходя ваш лунный знак, {sign:acc}.',
-    hinders: '{planet} создаёт напряжение, проходя ваш лунный знак, {sign:acc}.',
+    helps: '{planet} {sign:inSign} помогает: это ваш лунный знак.',
+    hinders: '{planet} {sign:inSign} создаёт напряжение: это ваш лунный знак.',
   },
   vedha: '{planet} {sign:inSign} стоит удачно, но {otherPlanet} перекрывает эту помощь (ведха).',
   relief: '{planet} {sign:inSign} стоит непросто, но {otherPlanet} снимает напряжение.',
@@ -42,7 +42,7 @@ export const findings: Catalog['findings'] = {
   tie: {
     rules: 'Эта планета управляет вашим {house:byHouse}.',
     occupies: 'При рождении эта планета стояла в вашем {house:inHouse}.',
-    signifies: 'Эта планета — естественный покровитель (карака) этой сферы.',
+    signifies: 'Эта планета — естественный покровитель (карака) данной сферы.',
   },
   tara: {
     '1': 'Луна в накшатре {nakshatra} — это ваша чувствительная звезда (Джанма-тара).',

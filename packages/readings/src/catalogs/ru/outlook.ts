@@ -95,8 +95,8 @@ export const outlook: Catalog['outlook'] = {
     red: 'Ещё один день осторожности, завтра будет легче.',
   },
   sides: {
-    helps: 'Вам на руку. {text}',
-    hinders: 'Что учесть. {text}',
+    helps: 'Вот что поможет. {text}',
+    hinders: 'Вот что стоит учесть. {text}',
   },
   asides: {
     helps: 'Есть и хорошее. {text}',
