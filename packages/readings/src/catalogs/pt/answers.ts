@@ -188,7 +188,7 @@ export const answers: Catalog['answers'] = {
   tooFar: 'Isso está longe demais para uma leitura útil. Consigo olhar até dez anos à frente.',
   promise: {
     lord: 'Sua {house} representa {sphere}, e o regente dela é {planet}. No seu nascimento, {planet} estava em {sign}.',
-    significator: 'Para {sphere}, observo primeiro {planet}. No seu nascimento, {planet} estava em {sign}.',
+    significator: 'Para {sphere}, observo sobretudo {planet}. No seu nascimento, {planet} estava em {sign}.',
     strength: {
       strong: 'Ali tem força, o que dá a você uma boa base.',
       steady: 'Ali é estável, então os resultados costumam acompanhar o esforço.',

@@ -34,7 +34,14 @@ function covered(hits: readonly Hit[]): Set<number> {
 
 const isLatin = (word: string): boolean => /^[a-z]/.test(word);
 const isOtherScript = (word: string): boolean => /^[^a-z\d]/.test(word);
-const hasDistress = (hits: readonly Hit[]): boolean => hits.some(({ group }) => group === 'distress');
+
+/** Distress counts in any language, unless it lies inside an idiom of the text's own: "career suicide" is not French. */
+function hasDistress(own: readonly Hit[], all: readonly Candidate[]): boolean {
+  const inIdiom = covered(own.filter(({ group }) => group === 'ignore'));
+  return [...own, ...all.flatMap(({ hits }) => hits)].some(
+    ({ group, start, end }) => group === 'distress' && !(inIdiom.has(start) && inIdiom.has(end)),
+  );
+}
 
 /** The language that knows most of the words in one script; the earliest of equals. */
 function elect(candidates: Candidate[], words: string[], inScript: (word: string) => boolean): Candidate[] {
@@ -74,7 +81,7 @@ export function scannerFor(lexicons: Partial<Record<QuestionLanguage, Lexicon>>)
       impersonal:
         [...elected].every(({ lexicon }) => lexicon.personal) &&
         !hits.some(({ group }) => group === 'personal'),
-      distress: hasDistress(hits) || all.some((candidate) => hasDistress(candidate.hits)),
+      distress: hasDistress(hits, all),
       numberOf: (word) =>
         [...elected, ...candidates.slice(0, 1)].reduce<number | null>(
           (found, { matcher }) => found ?? matcher.numberOf(word),
