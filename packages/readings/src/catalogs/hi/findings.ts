@@ -17,8 +17,8 @@ export const findings: Catalog['findings'] = {
   vedha: '{planet} {sign} राशि में शुभ है, पर {otherPlanet} का वेध उसका फल रोकता है।',
   relief: '{planet} {sign} राशि में कठिन है, पर {otherPlanet} उसका दबाव घटाता है।',
   occupation: {
-    helps: '{planet} {sign} राशि में, आपके {house} में गोचर करते हुए साथ देता है।',
-    hinders: '{planet} {sign} राशि में, आपके {house} में गोचर करते हुए दबाव डालता है।',
+    helps: '{planet} {sign} राशि और आपके {house} में रहकर साथ देता है।',
+    hinders: '{planet} {sign} राशि और आपके {house} में रहकर दबाव डालता है।',
   },
   aspect: {
     helps: '{sign} राशि से {planet} की शुभ दृष्टि आपके {house} पर है।',
