@@ -49,6 +49,10 @@ export async function loadGrounds(
   if (stored && stored.userId !== user.id) throw new ApiError('not_found');
   const matchId = question.matchId ?? stored?.matchId ?? null;
   const match = matchId ? await loadMatch(db, asker, matchId) : undefined;
+  // A match's thread belongs to its base profile, whichever of its people the client names.
+  if (match?.partners.some(({ result }) => result.partnerId === profile.id)) {
+    return loadGrounds(db, asker, threadId, { ...question, profileId: match.base.id });
+  }
   if ([stored?.profileId, match?.base.id].some((subject) => subject && subject !== profile.id)) {
     throw invalidFields({ profileId: 'invalid' });
   }

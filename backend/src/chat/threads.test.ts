@@ -86,3 +86,14 @@ test("another account's ids are 404, in the path or the body", async () => {
   expect(refused.map(({ status }) => status)).toEqual(refused.map(() => 404));
   expect((await ok(owner.get(`/threads/${threadId}/messages`))).messages).toHaveLength(2);
 });
+
+test("a question about a match may name a partner, and is kept with the match's base", async () => {
+  const partner = await chat.account.addProfile({ name: 'Ravi', relation: 'partner' });
+  const match = await chat.account.post('/matches', {
+    baseProfileId: chat.profileId,
+    partnerIds: [partner.id],
+  });
+  await chat.ask({ profileId: partner.id, matchId: match.body.id });
+  const { threads } = (await chat.account.get('/threads')).body;
+  expect(threads).toMatchObject([{ profileId: chat.profileId, matchId: match.body.id }]);
+});
