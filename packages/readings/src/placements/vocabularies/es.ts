@@ -37,7 +37,7 @@ export const es: Vocabulary = {
     period: '(|sub)per(i|í)odo(|s), (|maha|antar)dasha',
     navamsa: 'navams(|h)a',
     birth: 'nacimiento, natal, nacer, naciste, carta',
-    now: 'ahora, hoy, actual*, en este momento, tránsito, transit(a|an|ando), a su paso',
+    now: 'ahora, hoy, actual*, en este momento, tránsito, transit(a|an|ando)',
     later: 'estará(|n), entrará, ingresará, pasará, llegará, pronto, luego, después, cuando',
     since: 'desde, del, a partir de(|l), tras',
     until: 'hasta, al, antes de(|l)',

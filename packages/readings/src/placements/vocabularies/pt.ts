@@ -37,7 +37,7 @@ export const pt: Vocabulary = {
     period: '(|sub)período(|s), (|maha|antar)dasha',
     navamsa: 'navams(|h)a',
     birth: 'nascimento, natal, nascer, nasceu, mapa',
-    now: 'agora, hoje, atual*, neste momento, trânsito, transit(a|am|ando), ao passar',
+    now: 'agora, hoje, atual*, neste momento, trânsito, transit(a|am|ando)',
     later: 'estar(á|ão), entrará, ingressará, passará, chegará, vai, em breve, depois, quando',
     since: 'desde, de, a partir d(e|o), após',
     until: 'até, a, antes de',
