@@ -251,7 +251,7 @@ export const answers: Catalog['answers'] = {
   nature: {
     ascendant: {
       aries: 'Du gehst das Leben direkt an, legst schnell los und gehst gern voran.',
-      taurus: 'Du wirkst ruhig und verlässlich und baust auf Dauer.',
+      taurus: 'Du wirkst ruhig und verlässlich und schaffst Bleibendes.',
       gemini: 'Du begegnest dem Leben neugierig und schlagfertig und brauchst Abwechslung.',
       cancer: 'Du wirkst fürsorglich und spürst Stimmungen schnell.',
       leo: 'Du strahlst Wärme aus und stehst gern zu deinem Werk.',

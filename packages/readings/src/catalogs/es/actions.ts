@@ -53,7 +53,7 @@ export const actions: Catalog['actions'] = {
     helps: {
       sun: 'Ponte una meta de dinero clara para el mes.',
       moon: 'Planifica las compras de la semana.',
-      mars: 'Reclama el dinero que te deben.',
+      mars: 'Pregunta por el dinero que te deben.',
       mercury: 'Compara precios de un gasto fijo.',
       jupiter: 'Aparta un poco de dinero, si puedes.',
       venus: 'Date un gusto que quepa en tu presupuesto.',

@@ -11,7 +11,7 @@ export const questions: Catalog['questions'] = {
     },
     relationships: {
       ask: '¿Cómo están hoy mis relaciones?',
-      whether: '¿Es buen momento para profundizar una relación?',
+      whether: '¿Es buen momento para profundizar en una relación?',
       how: '¿Cómo puedo acercarme más a quien amo?',
       why: '¿Por qué últimamente me cuestan más mis relaciones?',
       when: '¿Cuándo serán más fáciles mis relaciones?',

@@ -21,7 +21,7 @@ export const transits: Catalog['transits'] = {
       '12': 'Se cierra un ciclo. Termina cosas y duerme lo suficiente.',
     },
     moon: {
-      '1': 'Te sientes tú, y lo sencillo te basta.',
+      '1': 'Estás a gusto contigo, y lo sencillo te basta.',
       '2': 'Buscas seguridad. Elige bien palabras y caprichos.',
       '3': 'El ánimo vivo invita a paseos y charlas.',
       '4': 'Sientes hondo. Los lugares conocidos ayudan.',

@@ -53,7 +53,7 @@ export const actions: Catalog['actions'] = {
     helps: {
       sun: 'Fixez un objectif financier clair pour le mois.',
       moon: 'Planifiez les courses de la semaine.',
-      mars: 'Relancez pour l’argent qu’on vous doit.',
+      mars: 'Réclamez poliment l’argent qu’on vous doit.',
       mercury: 'Comparez les tarifs d’un abonnement.',
       jupiter: 'Mettez un peu de côté, si vous le pouvez.',
       venus: 'Offrez-vous un plaisir dans votre budget.',

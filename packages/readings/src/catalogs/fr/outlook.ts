@@ -21,7 +21,7 @@ export const outlook: Catalog['outlook'] = {
       ],
       relationships: [
         'Un bon jour pour aller vers l’autre',
-        'La bonne compagnie fait la journée',
+        'Une journée en bonne compagnie',
         'Un jour tendre avec vos proches',
       ],
       finance: [

@@ -6,7 +6,7 @@ export const periods: Catalog['periods'] = {
     moon: '身近なものを慈しむ',
     mars: '力を生かす',
     mercury: '学び、つながる',
-    jupiter: '伸びていく余地',
+    jupiter: '成長の季節',
     venus: '人と美を楽しむ',
     saturn: 'じっくり築く',
     rahu: '新しい世界を探る',

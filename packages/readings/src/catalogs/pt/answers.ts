@@ -16,7 +16,7 @@ export const answers: Catalog['answers'] = {
         why: 'Por que meus relacionamentos estão assim agora?',
       },
       finance: {
-        when: 'Quando o dinheiro vai melhorar?',
+        when: 'Quando minhas finanças vão melhorar?',
         what_to_do: 'O que devo fazer com meu dinheiro agora?',
         nature: 'Como eu sou com dinheiro?',
         why: 'Por que minhas finanças estão assim agora?',

@@ -21,7 +21,7 @@ export const transits: Catalog['transits'] = {
       '12': 'Um ciclo se fecha. Conclua as coisas e durma bem.',
     },
     moon: {
-      '1': 'Você se sente em si, e o simples basta.',
+      '1': 'Você se sente à vontade, e o simples basta.',
       '2': 'Você quer segurança. Escolha bem palavras e agrados.',
       '3': 'O ânimo vivo combina com passeios e conversas.',
       '4': 'Os sentimentos vão fundo. Lugares conhecidos ajudam.',
