@@ -8,7 +8,7 @@ import { SphereGrid } from '@/components/today/SphereGrid';
 import { ThemeCard } from '@/components/today/ThemeCard';
 import { Transits } from '@/components/today/Transits';
 import { Yogas } from '@/components/today/Yogas';
-import { Banner, Screen, TabHeader } from '@/components/ui';
+import { Banner, Screen, HomeHeader } from '@/components/ui';
 import {
   useActiveProfile,
   useOnline,
@@ -32,7 +32,7 @@ export default function Today(): ReactElement {
   const { outlook, dated, ...state } = useOutlook(profile?.id);
 
   return (
-    <Screen header={<TabHeader />} onRefresh={state.refresh} contentStyle={styles.page}>
+    <Screen header={<HomeHeader />} onRefresh={state.refresh} contentStyle={styles.page}>
       <View style={styles.opening}>
         <ProfileSwitcher
           profiles={profiles}

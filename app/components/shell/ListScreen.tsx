@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PullToRefresh, Screen, TabHeader } from '@/components/ui';
+import { PullToRefresh, Screen, HomeHeader } from '@/components/ui';
 import type { List } from '@/hooks/useLists';
 import { space } from '@/theme';
 import { OfflineBanner } from './banners';
@@ -23,7 +23,7 @@ export function ListScreen<Item extends { id: string }>({
   children,
 }: ListScreenProps<Item>): ReactElement {
   return (
-    <Screen header={<TabHeader />} scroll={false}>
+    <Screen header={<HomeHeader />} scroll={false}>
       <FlashList
         data={list.items}
         tabIndex={0}

@@ -22,7 +22,7 @@ const RevealContext = createContext<(view: View | null) => void>(() => undefined
 export const useReveal = (): ((view: View | null) => void) => use(RevealContext);
 
 interface ScreenProps {
-  /** Stays above the content: a `TabHeader` or a `BackHeader`. */
+  /** Stays above the content: a `HomeHeader` or a `BackHeader`. */
   header?: ReactNode;
   /** Stays under the content, and above the keyboard. */
   footer?: ReactNode;

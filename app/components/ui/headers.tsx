@@ -44,7 +44,7 @@ export function BrandHeader({ children }: { children?: ReactNode }): ReactElemen
 }
 
 /** The header of every tab: the wordmark, and the avatar that opens Settings. */
-export function TabHeader(): ReactElement {
+export function HomeHeader(): ReactElement {
   const { t } = useI18n();
   const name = use(TabsContext)?.accountName ?? '';
   return (

@@ -6,7 +6,7 @@ export { Card, Section } from './Card';
 export { Dialog } from './Dialog';
 export { Field, Labelled } from './Field';
 export { Group } from './Group';
-export { BackHeader, BrandHeader, goBack, PageTitle, TabHeader } from './headers';
+export { BackHeader, BrandHeader, goBack, PageTitle, HomeHeader } from './headers';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { MomentField } from './MomentField';
 export { Moving, Rise, tick, useCalmMotion } from './motion';
