@@ -13,7 +13,9 @@ async function capture(view: View, name: string): Promise<File> {
   await document.fonts.ready;
   const element = view as unknown as HTMLElement;
   const scale = Math.min(2, Math.sqrt(MOST_PIXELS / (element.offsetWidth * element.offsetHeight)));
-  const canvas = await html2canvas(element, { scale, logging: false });
+  // The text is measured in a copy of the page, which loads its fonts anew.
+  const onclone = ({ fonts }: Document) => Promise.allSettled(Array.from(fonts, (font) => font.load()));
+  const canvas = await html2canvas(element, { scale, logging: false, onclone });
   const picture = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, PNG));
   if (!picture) throw new Error('The canvas could not be encoded.');
   return new File([picture], `${name}.png`, { type: PNG });
